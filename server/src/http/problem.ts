@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+export const problemSchema = z
+  .object({ title: z.string(), status: z.int(), detail: z.string() })
+  .meta({ id: 'Problem', description: 'RFC 9457 problem details.' });
+
+export type Problem = z.infer<typeof problemSchema>;

@@ -1,0 +1,20 @@
+import type { z } from 'zod';
+
+/** The single description of a route: it validates requests and generates `openapi.json`. */
+export interface RouteDefinition {
+  operationId: string;
+  summary: string;
+  method: 'get' | 'put' | 'delete';
+  /** OpenAPI path template, such as `/incidents/{id}`. */
+  path: string;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Body of the 200 response. A route without one answers 204. */
+  response?: z.ZodType;
+  /** Description of each `application/problem+json` response, by HTTP status. */
+  errors: Record<number, string>;
+}
+
+export const DATABASE_UNAVAILABLE = { 503: 'The database is unavailable.' };
+export const RATE_LIMITED = { 429: 'The rate limit is exceeded; see `Retry-After`.' };
