@@ -1,6 +1,7 @@
 /**
- * Municipalities for which `findNamesakeRow` selects a wrong row, and larger ones for which it
- * selects none. `rowName` is the row that provides the position, if its name differs.
+ * Municipalities for which `findNamesakeRow` selects a wrong row, or selects none although the
+ * municipality is large or shares its name with a village elsewhere in the state. `rowName` is the
+ * row that provides the position, if its name differs.
  */
 export const MUNICIPALITY_NAMES: Record<string, [name: string, rowName?: string]> = {
   10301: ['Breitenbrunn am Neusiedler See', 'Breitenbrunn'],
@@ -11,14 +12,17 @@ export const MUNICIPALITY_NAMES: Record<string, [name: string, rowName?: string]
   30532: ['Seitenstetten', 'Seitenstetten Markt'],
   30710: ['Hainburg a.d. Donau', 'Hainburg an der Donau'],
   30730: ['Fischamend', 'Fischamend-Markt'],
+  30909: ['Großdietmanns', 'Dietmanns'],
   31202: ['Enzersfeld im Weinviertel', 'Enzersfeld'],
   31507: ['Dunkelsteinerwald', 'Gerolding'],
+  31517: ['Krummnußbaum', 'Krumnussbaum'],
   31634: ['Neudorf im Weinviertel', 'Neudorf bei Staatz'],
   31845: ['Willendorf', 'Willendorf am Steinfelde'],
   32008: ['Purgstall an der Erlauf', 'Purgstall'],
   32135: ['Tulln an der Donau', 'Tulln'],
   32141: ['Zwentendorf an der Donau', 'Zwentendorf'],
   32142: ['St. Andrä-Wördern', 'Wördern'],
+  32202: ['Dietmanns', 'Alt-Dietmanns'],
   32530: ['Zwettl-Niederösterreich', 'Zwettl Stadt'],
 
   40702: ['Bad Goisern am Hallstättersee', 'Bad Goisern'],
