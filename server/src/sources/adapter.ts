@@ -48,6 +48,12 @@ export interface DetailContext {
   signal: AbortSignal;
 }
 
+/** A department as an operator's list names it. */
+export interface DirectoryEntry {
+  name: string;
+  number: string | null;
+}
+
 /** A poll runs `parseFeed`, then `assignSourceIds` and `fetchDetails` where they are defined. */
 export interface SourceAdapter<Row extends ReportedIncident = ReportedIncident> {
   /** Null when the operator has to supply the URL. */
@@ -63,4 +69,9 @@ export interface SourceAdapter<Row extends ReportedIncident = ReportedIncident> 
   assignSourceIds?(incidents: Row[], storedIncidents: StoredIncident[]): Row[];
   /** Requests what the list omits. A failed request becomes a warning, never a rejection. */
   fetchDetails?(feed: Feed<Row>, context: DetailContext): Promise<Feed<Row>>;
+  /**
+   * Pure. Gives `entry` the id that the department has in this source's feed. Returns null if
+   * `entry.name` denotes no department; throws `SourceError` if the id needs a missing number.
+   */
+  parseDirectoryEntry(entry: DirectoryEntry): Department | null;
 }

@@ -1,0 +1,9 @@
+import type { TypeRule } from '../shared/typeRules.js';
+
+/** The digit is a severity and implies no scenario: T2 and T3 do not prove a rescue. */
+export const TYPE_RULES: TypeRule[] = [
+  { code: /^BMA\d*$/, type: 'fire', label: 'Brandmeldeanlage' },
+  { code: /^B\d*$/, type: 'fire', label: 'Brandeinsatz' },
+  { code: /^T\d*$/, type: 'technical', label: 'Technischer Einsatz' },
+  { code: /^G\d*$/, type: 'hazmat', label: 'Gefährliche Stoffe' },
+];

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import type { Feed, IncidentLocation, ReportedIncident } from '../adapter.js';
+import { detectDrill } from '../shared/drills.js';
+import { optionalCode, optionalText, requiredText } from '../shared/fields.js';
+import { resolveLocation } from '../shared/location.js';
+import { mergeRepeatedIds } from '../shared/mergeRepeatedIds.js';
+import { parseLocalAlarmTime } from '../shared/publishedTime.js';
+import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
+import { findTypeRule } from '../shared/typeRules.js';
+import { SourceError } from '../sourceError.js';
+import { TYPE_RULES } from './typeRules.js';
+import { getZoneDistrictIds, parseZone } from './zones.js';
+
+export interface LowerAustriaIncident extends ReportedIncident {
+  /** The argument of the detail request. */
+  detailToken: string | null;
+  zone: string | null;
+}
+
+const TEST_LOCATION = /^(demoviertel|demogemeinde|sirenenstadt)$/i;
+
+const envelopeSchema = z.object({ Einsatz: z.array(z.unknown()) });
+
+const rowSchema = z
+  .object({
+    n: optionalText,
+    i: optionalText,
+    a: optionalCode,
+    m: optionalText,
+    o: optionalText,
+    b: optionalText,
+    d: requiredText,
+    t: requiredText,
+  })
+  .transform((row) => ({
+    number: row.n,
+    detailToken: row.i,
+    code: row.a,
+    text: row.m,
+    location: row.o,
+    zone: parseZone(row.b),
+    localTime: `${row.d} ${row.t}`,
+  }));
+
+type Row = z.output<typeof rowSchema>;
+
+function hasTestLocation(row: Row): boolean {
+  return TEST_LOCATION.test(row.location ?? '');
+}
+
+function locateRow(row: Row): IncidentLocation {
+  const districtIds = getZoneDistrictIds(row.zone);
+  return hasTestLocation(row)
+    ? { ...resolveLocation(null, 'NO', districtIds), locationText: row.location }
+    : resolveLocation(row.location, 'NO', districtIds);
+}
+
+function convertRow(
+  row: Row,
+  fetchedAt: Date,
+  reportWarning: WarningReporter,
+): LowerAustriaIncident {
+  const sourceId = row.number ?? row.detailToken;
+  if (sourceId === null) throw new SourceError('`n` and `i` are missing');
+  const alarmTime = parseLocalAlarmTime(row.localTime, fetchedAt);
+  if (alarmTime.kind === 'missing') throw new SourceError('`d` and `t` are no plausible time');
+  const rule = findTypeRule(TYPE_RULES, row, reportWarning);
+
+  return {
+    sourceId,
+    type: rule?.type ?? 'other',
+    typeCode: row.code,
+    typeText: row.text ?? row.code,
+    ...detectDrill([row.text], rule?.isDrill ?? hasTestLocation(row)),
+    ...locateRow(row),
+    status: 'active',
+    alarmTime,
+    endedAt: null,
+    departments: null,
+    detailToken: row.detailToken,
+    zone: row.zone,
+  };
+}
+
+export function parseFeed(body: string, fetchedAt: Date): Feed<LowerAustriaIncident> {
+  const rows = parseEnvelope(body, envelopeSchema).Einsatz;
+  const feed = parseRows(rows, rowSchema, (row, reportWarning) =>
+    convertRow(row, fetchedAt, reportWarning),
+  );
+  return { ...feed, incidents: mergeRepeatedIds(feed.incidents), sourceUpdatedAt: null };
+}

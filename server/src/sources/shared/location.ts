@@ -1,0 +1,80 @@
+import { getDistrictIds } from '../../geo/districts.js';
+import {
+  findLocalSettlement,
+  findMunicipality,
+  findSettlement,
+  type Settlement,
+} from '../../geo/settlements.js';
+import type { StateCode } from '../../states/states.js';
+import type { IncidentLocation } from '../adapter.js';
+import { classifyLocationName, type LocationName } from './locationName.js';
+
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+export interface BoundingBox {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+/** The published point, or null if it is incomplete or outside `bounds`. */
+export function validatePoint(
+  { lat, lon }: { lat: number | null; lon: number | null },
+  { south, north, west, east }: BoundingBox,
+): Point | null {
+  if (lat === null || lon === null) return null;
+  return lat >= south && lat <= north && lon >= west && lon <= east ? { lat, lon } : null;
+}
+
+/** Derives the precision from what is known. `point` stands for a settlement, not for the scene. */
+export function createLocation(
+  name: LocationName,
+  districtId: string | null,
+  point: Point | null,
+): IncidentLocation {
+  const precisionWithoutPoint = districtId === null ? 'none' : 'district';
+  return {
+    ...name,
+    districtId,
+    lat: point?.lat ?? null,
+    lon: point?.lon ?? null,
+    locationPrecision: point ? 'municipality' : precisionWithoutPoint,
+  };
+}
+
+/** A municipality's whole name counts anywhere in the state, other names only within the zone. */
+function findPublishedSettlement(
+  name: string,
+  stateCode: StateCode,
+  zoneDistrictIds: string[],
+): Settlement | null {
+  const stateDistrictIds = getDistrictIds(stateCode);
+  if (zoneDistrictIds.length === 0) return findSettlement(name, stateDistrictIds);
+  return findMunicipality(name, stateDistrictIds) ?? findLocalSettlement(name, zoneDistrictIds);
+}
+
+/** `zoneDistrictIds` are the districts of the source's area code, or empty without one. */
+export function resolveLocation(
+  publishedName: string | null,
+  stateCode: StateCode,
+  zoneDistrictIds: string[],
+): IncidentLocation {
+  const name = classifyLocationName(publishedName);
+  const settlement =
+    name.municipality && findPublishedSettlement(name.municipality, stateCode, zoneDistrictIds);
+  if (settlement) {
+    const { municipality, districtId } = settlement;
+    return createLocation({ municipality, locationText: null }, districtId, settlement);
+  }
+  const [districtId = null, ...otherDistrictIds] = zoneDistrictIds;
+  return createLocation(name, otherDistrictIds.length === 0 ? districtId : null, null);
+}
+
+/** The district of `location` as a search scope, which is empty if the district is unknown. */
+export function listDistrictIds({ districtId }: IncidentLocation): string[] {
+  return districtId === null ? [] : [districtId];
+}
