@@ -1,19 +1,50 @@
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/einsatzblick';
-
-const CONNECTION_TIMEOUT_MS = 3000;
+export const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 8000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+/** The connection pool or a transaction. */
+export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the row locks of a server that lost its network during a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
   });
-  pool.on('error', (error) => logger.warn({ cause: error.message }, 'Database connection lost'));
+  // An `error` event without a listener ends the process. The pool repeats the event of an idle
+  // client but does not listen to a checked-out one.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ error }, 'Database connection lost'));
+  });
+  pool.on('error', () => undefined);
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/**
+ * Use this instead of `database.transaction`, which leaks its connection when `BEGIN` fails and
+ * returns a timed-out connection to the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  runQueries: (transaction: QueryExecutor) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    const result = await drizzle({ client, casing: 'snake_case' }).transaction(runQueries);
+    client.release();
+    return result;
+  } catch (error) {
+    client.release(true);
+    throw error;
+  }
 }

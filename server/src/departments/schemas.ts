@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   DATABASE_UNAVAILABLE,
+  idSchema,
   RATE_LIMITED,
   type RouteDefinition,
 } from '../http/routeDefinition.js';
@@ -42,7 +43,7 @@ export const getDepartmentIncidentsRoute = {
   summary: "List a department's incidents of the last 30 days, newest first",
   method: 'get',
   path: '/departments/{id}/incidents',
-  params: z.object({ id: z.string() }),
+  params: z.object({ id: idSchema }),
   response: z
     .object({ department: departmentSchema, incidents: z.array(incidentSchema) })
     .meta({ id: 'DepartmentIncidents' }),

@@ -24,5 +24,6 @@ export const getHealthRoute = {
       outboxDepth: z.int().describe('Notifications waiting to be sent.'),
     })
     .meta({ id: 'Health' }),
+  cacheControl: 'no-store',
   errors: DATABASE_UNAVAILABLE,
 } satisfies RouteDefinition;

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { DATABASE_UNAVAILABLE, type RouteDefinition } from '../http/routeDefinition.js';
+import {
+  DATABASE_UNAVAILABLE,
+  idSchema,
+  SHARED_CACHE_CONTROL,
+  type RouteDefinition,
+} from '../http/routeDefinition.js';
 import {
   sourceStatusSchema,
   stateCodeParameterSchema,
@@ -73,6 +78,7 @@ export const getStateIncidentsRoute = {
       incidents: z.array(incidentSchema),
     })
     .meta({ id: 'StateIncidents' }),
+  cacheControl: SHARED_CACHE_CONTROL,
   errors: { 404: '`code` names no covered state.', ...DATABASE_UNAVAILABLE },
 } satisfies RouteDefinition;
 
@@ -81,17 +87,21 @@ export const getIncidentRoute = {
   summary: 'Get one incident',
   method: 'get',
   path: '/incidents/{id}',
-  params: z.object({ id: z.string() }),
+  params: z.object({ id: idSchema }),
   response: incidentSchema,
   errors: { 404: 'The incident is unknown or older than 30 days.', ...DATABASE_UNAVAILABLE },
 } satisfies RouteDefinition;
+
+const dateSchema = z.iso
+  .date('must be an existing date as YYYY-MM-DD')
+  .refine((date) => /^[12]/.test(date), 'must be in the years 1000 to 2999');
 
 export const getHistoryRoute = {
   operationId: 'getHistory',
   summary: "List a state's incidents of one Europe/Vienna day, newest first",
   method: 'get',
   path: '/history',
-  query: z.object({ state: stateCodeParameterSchema, date: z.iso.date() }),
+  query: z.object({ state: stateCodeParameterSchema, date: dateSchema }),
   response: z
     .object({
       recordedSince: z.iso.datetime().nullable().describe("The source's first successful poll."),

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { DATABASE_UNAVAILABLE, type RouteDefinition } from '../http/routeDefinition.js';
+import {
+  DATABASE_UNAVAILABLE,
+  SHARED_CACHE_CONTROL,
+  type RouteDefinition,
+} from '../http/routeDefinition.js';
 import { STATE_CODES } from './states.js';
 
 export const stateCodeSchema = z.enum(STATE_CODES).meta({ id: 'StateCode' });
@@ -39,5 +43,6 @@ export const getStatesRoute = {
   method: 'get',
   path: '/states',
   response: z.object({ states: z.array(stateSchema) }).meta({ id: 'StateList' }),
+  cacheControl: SHARED_CACHE_CONTROL,
   errors: DATABASE_UNAVAILABLE,
 } satisfies RouteDefinition;

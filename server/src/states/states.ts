@@ -48,3 +48,10 @@ export const STATES: Record<StateCode, State> = {
     sourceUrl: 'https://www.lsz-b.at/fuer-einsatzorganisationen/feuerwehr-einsatzkarte/',
   },
 };
+
+export function mapStateCodes<Value>(
+  createValue: (stateCode: StateCode) => Value,
+): Record<StateCode, Value> {
+  const entries = STATE_CODES.map((stateCode) => [stateCode, createValue(stateCode)]);
+  return Object.fromEntries(entries) as Record<StateCode, Value>;
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   DATABASE_UNAVAILABLE,
+  idSchema,
   RATE_LIMITED,
   type RouteDefinition,
 } from '../http/routeDefinition.js';
@@ -27,7 +28,7 @@ export const putSubscriptionRoute = {
   method: 'put',
   path: '/subscription',
   body: z
-    .object({ pushToken: pushTokenSchema, departmentIds: z.array(z.string()).max(50) })
+    .object({ pushToken: pushTokenSchema, departmentIds: z.array(idSchema).max(50) })
     .meta({ id: 'Subscription' }),
   errors: SUBSCRIPTION_ERRORS,
 } satisfies RouteDefinition;

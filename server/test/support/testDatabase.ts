@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { pino } from 'pino';
 import { afterAll, beforeEach } from 'vitest';
-import { DEFAULT_DATABASE_URL, openDatabase } from '../../src/db/database.js';
+import { loadConfig } from '../../src/config/config.js';
+import { readEnvironment } from '../../src/config/environment.js';
+import { openDatabase } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 
 export const silentLogger = pino({ level: 'silent' });
 
 function buildDatabaseUrl(databaseName) {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const url = new URL(loadConfig({ DATABASE_URL: readEnvironment().DATABASE_URL }).databaseUrl);
   url.pathname = databaseName;
   return url.href;
 }

@@ -7,4 +7,7 @@ export const departments = pgTable('departments', {
   name: text().notNull(),
   municipality: text(),
   districtId: text(),
+  /** `name` and `municipality` as `createSearchText` folds them. */
+  searchName: text().notNull(),
+  searchMunicipality: text(),
 });

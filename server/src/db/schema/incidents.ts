@@ -32,8 +32,12 @@ export const incidents = pgTable(
     firstSeenAt: timestamp(INSTANT).notNull(),
     /** The last poll that listed the incident as active. Null while every poll still does. */
     lastListedAt: timestamp(INSTANT),
+    /** The first of the consecutive successful polls that omitted the still active incident. */
+    absentSince: timestamp(INSTANT),
     /** The last successful detail request, for sources that publish departments separately. */
     detailFetchedAt: timestamp(INSTANT),
+    /** Departments whose subscribers have already been added to the outbox. */
+    notifiedDepartmentIds: text().array().notNull(),
   },
   (table) => [
     index('incidents_state_alarm_index').on(table.stateCode, table.alarmAt),

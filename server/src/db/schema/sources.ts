@@ -14,6 +14,8 @@ export const sources = pgTable('sources', {
   lastErrorAt: timestamp(INSTANT),
   /** The source's own timestamp in the last accepted response. */
   sourceUpdatedAt: timestamp(INSTANT),
+  /** The first poll that returned the current `sourceUpdatedAt`. */
+  sourceUpdateSeenAt: timestamp(INSTANT),
   skippedRowCount: integer().notNull().default(0),
 });
 

@@ -1,0 +1,36 @@
+import express, { type Express, type RequestHandler } from 'express';
+import { addDepartmentRoutes } from '../departments/routes.js';
+import { addHealthRoute } from '../health/routes.js';
+import { addIncidentRoutes } from '../incidents/routes.js';
+import { addConfigRoute } from '../operator/routes.js';
+import { addStateRoutes } from '../states/routes.js';
+import { addSubscriptionRoutes } from '../subscriptions/routes.js';
+import { createErrorHandler } from './errorHandler.js';
+import { createOpenApiDocument } from './openApi.js';
+import { PreparedBody } from './preparedBody.js';
+import { ProblemError } from './problem.js';
+import type { RouteContext } from './routeContext.js';
+import { createSecurityHeaders } from './securityHeaders.js';
+
+/** `middleware` runs before every route. */
+export function createApp(context: RouteContext, middleware: RequestHandler[] = []): Express {
+  const app = express();
+  app.disable('x-powered-by');
+  app.set('trust proxy', context.config.trustProxy);
+  app.use(createSecurityHeaders(context.config.publicUrl), ...middleware);
+
+  addStateRoutes(app, context);
+  addIncidentRoutes(app, context);
+  addDepartmentRoutes(app, context);
+  addSubscriptionRoutes(app, context);
+  addConfigRoute(app, context);
+  addHealthRoute(app, context);
+  const openApiDocument = PreparedBody.fromJson(createOpenApiDocument());
+  app.get('/openapi.json', (request, response) => openApiDocument.send(request, response));
+
+  app.use(() => {
+    throw new ProblemError(404, 'No route or file matches this method and path.');
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

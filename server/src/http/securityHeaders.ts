@@ -1,0 +1,27 @@
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+
+export function createSecurityHeaders(publicUrl: string): RequestHandler {
+  // Over plain HTTP, browsers ignore these three headers and log a console error.
+  const isHttps = publicUrl.startsWith('https:');
+  return helmet({
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps,
+    originAgentCluster: isHttps,
+    xFrameOptions: { action: 'deny' },
+    contentSecurityPolicy: {
+      // The defaults allow foreign fonts and styles, and break plain HTTP by upgrading requests.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web inserts its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+}

@@ -1,0 +1,20 @@
+import { getDistrictName } from '../geo/districts.js';
+import { STATES } from '../states/states.js';
+import type { Incident } from './schemas.js';
+
+const TYPE_NAMES: Record<Incident['type'], string> = {
+  fire: 'Brand',
+  technical: 'Technischer Einsatz',
+  hazmat: 'Schadstoffeinsatz',
+  rescue: 'Rettungseinsatz',
+  other: 'Einsatz',
+};
+
+export function getTypeLabel({ typeText, type }: Incident): string {
+  return typeText ?? TYPE_NAMES[type];
+}
+
+/** The municipality, else the district, else the state. */
+export function getLocationLabel({ municipality, districtId, stateCode }: Incident): string {
+  return municipality ?? (districtId && getDistrictName(districtId)) ?? STATES[stateCode].name;
+}

@@ -1,0 +1,24 @@
+import type { IRouter } from 'express';
+import { addRoute } from '../http/addRoute.js';
+import { ProblemError } from '../http/problem.js';
+import type { RouteContext } from '../http/routeContext.js';
+import { loadSourceOverviews } from '../states/sourceStatus.js';
+import { listIncidentsById, listIncidentsOfDay } from './queries.js';
+import { getHistoryRoute, getIncidentRoute } from './schemas.js';
+
+export function addIncidentRoutes(router: IRouter, { config, database }: RouteContext): void {
+  addRoute(router, getIncidentRoute, async ({ params }) => {
+    const [incident] = await listIncidentsById(database, [params.id]);
+    if (!incident) throw new ProblemError(404, 'id: The incident is unknown or older than 30 days');
+    return incident;
+  });
+
+  addRoute(router, getHistoryRoute, async ({ query }) => {
+    const [sources, incidents] = await Promise.all([
+      loadSourceOverviews(database, config.sourceUrls),
+      listIncidentsOfDay(database, query.state, query.date),
+    ]);
+    const recordedSince = sources[query.state].stored?.firstOkAt?.toISOString() ?? null;
+    return { recordedSince, incidents };
+  });
+}

@@ -1,0 +1,91 @@
+import { gaxios, JWT } from 'google-auth-library';
+import { z } from 'zod';
+import type { FcmConfig } from '../config/config.js';
+import {
+  NOTIFICATION_TTL_MS,
+  PROVIDER_TIMEOUT_MS,
+  type PushSender,
+  type SendResult,
+} from './pushSender.js';
+
+const ANDROID_CHANNEL_ID = 'incidents';
+const DEFAULT_RATE_LIMIT_DELAY_MS = 60_000;
+
+interface FcmTransport {
+  /** Sends both the OAuth and the FCM requests. */
+  fetchImplementation?: typeof fetch;
+  timeoutMs?: number;
+}
+
+const errorBodySchema = z.object({
+  error: z.object({ details: z.array(z.object({ errorCode: z.string().optional() })) }),
+});
+
+function classifyStatus(status: number, reason: string, retryAfter?: string | null): SendResult {
+  if (status !== 429 && status < 500) return { outcome: 'permanent', reason };
+  const defaultDelayMs = status === 429 ? DEFAULT_RATE_LIMIT_DELAY_MS : 0;
+  return { outcome: 'retryable', reason, minDelayMs: Number(retryAfter) * 1000 || defaultDelayMs };
+}
+
+async function classifyResponse(response: Response): Promise<SendResult> {
+  const body: unknown = await response.json().catch(() => null);
+  if (response.ok) return { outcome: 'sent' };
+  const details = errorBodySchema.safeParse(body).data?.error.details ?? [];
+  const errorCodes = details.flatMap(({ errorCode }) => errorCode ?? []);
+  // The status alone proves nothing about the token: a wrong project id causes 404 as well.
+  if (errorCodes.includes('UNREGISTERED')) {
+    return { outcome: 'invalid_token', invalidSince: new Date() };
+  }
+  const reason = ['HTTP', response.status, ...errorCodes].join(' ');
+  return classifyStatus(response.status, reason, response.headers.get('Retry-After'));
+}
+
+function classifyAuthorizationError(error: unknown): SendResult {
+  if (!(error instanceof gaxios.GaxiosError) || !error.status) throw error;
+  return classifyStatus(error.status, `OAuth HTTP ${error.status}`);
+}
+
+function buildMessage(token: string, title: string, body: string, incidentId: string): object {
+  return {
+    token,
+    notification: { title, body },
+    // The tags make a repeated message replace the first; `data.tag` applies in the foreground.
+    data: { incidentId, tag: incidentId },
+    android: {
+      priority: 'high',
+      ttl: `${NOTIFICATION_TTL_MS / 1000}s`,
+      notification: { channel_id: ANDROID_CHANNEL_ID, tag: incidentId },
+    },
+  };
+}
+
+export function createFcmSender(
+  { projectId, clientEmail, privateKey }: FcmConfig,
+  { fetchImplementation = fetch, timeoutMs = PROVIDER_TIMEOUT_MS }: FcmTransport = {},
+): PushSender {
+  const sendUrl = `https://fcm.googleapis.com/v1/projects/${encodeURIComponent(projectId)}/messages:send`;
+  const authClient = new JWT({
+    email: clientEmail,
+    key: privateKey,
+    scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
+    transporterOptions: { fetchImplementation, timeout: timeoutMs },
+  });
+
+  async function postMessage(message: object): Promise<Response> {
+    const { token: accessToken } = await authClient.getAccessToken();
+    return fetchImplementation(sendUrl, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' },
+      body: JSON.stringify({ message }),
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+  }
+
+  return {
+    send: (token, title, body, { incidentId }) =>
+      postMessage(buildMessage(token, title, body, incidentId)).then(
+        classifyResponse,
+        classifyAuthorizationError,
+      ),
+  };
+}
