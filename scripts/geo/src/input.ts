@@ -22,6 +22,8 @@ export type PolygonLayer<Properties> = FeatureCollection<Polygon | MultiPolygon,
 export interface Input {
   /** WGS 84 polygons that cover Austria without gaps; a district may have any number of them. */
   areas: PolygonLayer<{ districtId: string }>;
+  /** Resolution at which the outlines fit the app's size limit. */
+  simplifyIntervalMeters: number;
   settlements: Settlement[];
   origin: { isApproximate: boolean; credits: Credit[] };
 }

@@ -1,0 +1,15 @@
+import { GEONAMES_CREDIT, OPENSTREETMAP_CREDIT } from '../credits';
+import type { Input } from '../input';
+import { buildApproximateAreas } from './areas';
+import { readGeoNamesRows } from './rows';
+import { buildSettlements } from './settlements';
+
+export async function loadGeoNamesInput(): Promise<Input> {
+  const rows = readGeoNamesRows();
+  return {
+    areas: await buildApproximateAreas(rows),
+    simplifyIntervalMeters: 550,
+    settlements: buildSettlements(rows),
+    origin: { isApproximate: true, credits: [GEONAMES_CREDIT, OPENSTREETMAP_CREDIT] },
+  };
+}
