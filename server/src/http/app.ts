@@ -5,6 +5,8 @@ import { addIncidentRoutes } from '../incidents/routes.js';
 import { addConfigRoute } from '../operator/routes.js';
 import { addStateRoutes } from '../states/routes.js';
 import { addSubscriptionRoutes } from '../subscriptions/routes.js';
+import { addAppLinkRoutes } from '../web/appLinks.js';
+import { addWebRoutes } from '../web/routes.js';
 import { createErrorHandler } from './errorHandler.js';
 import { createOpenApiDocument } from './openApi.js';
 import { PreparedBody } from './preparedBody.js';
@@ -27,6 +29,8 @@ export function createApp(context: RouteContext, middleware: RequestHandler[] = 
   addHealthRoute(app, context);
   const openApiDocument = PreparedBody.fromJson(createOpenApiDocument());
   app.get('/openapi.json', (request, response) => openApiDocument.send(request, response));
+  addAppLinkRoutes(app, context.config.appLinks);
+  addWebRoutes(app, context);
 
   app.use(() => {
     throw new ProblemError(404, 'No route or file matches this method and path.');
