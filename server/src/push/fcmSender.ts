@@ -68,7 +68,8 @@ export function createFcmSender(
     email: clientEmail,
     key: privateKey,
     scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
-    transporterOptions: { fetchImplementation, timeout: timeoutMs },
+    // Retries by the library could outlast the lease; the outbox schedules them instead.
+    transporterOptions: { fetchImplementation, timeout: timeoutMs, retryConfig: { retry: 0 } },
   });
 
   async function postMessage(message: object): Promise<Response> {
