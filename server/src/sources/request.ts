@@ -34,7 +34,7 @@ export async function readBody(chunks: AsyncIterable<Uint8Array>): Promise<strin
   for await (const chunk of chunks) {
     byteCount += chunk.byteLength;
     if (byteCount > MAX_RESPONSE_MEGABYTES * 1024 * 1024) {
-      throw new SourceError(`Response exceeds ${MAX_RESPONSE_MEGABYTES} MB`);
+      throw new SourceError(`Content exceeds ${MAX_RESPONSE_MEGABYTES} MB`);
     }
     receivedChunks.push(chunk);
   }

@@ -54,15 +54,18 @@ export function createNamedDepartment(
   return createDepartment({ stateCode, name, incidentDistrictIds });
 }
 
-/** Retains the first department with each id. */
-export function deduplicateDepartments(departments: (Department | null)[]): Department[] {
+/** Retains the first department with each id, up to `maxCount` departments. */
+export function deduplicateDepartments(
+  departments: (Department | null)[],
+  maxCount = MAX_DEPARTMENTS_PER_INCIDENT,
+): Department[] {
   const departmentsById = new Map<string, Department>();
   for (const department of departments) {
     if (department && !departmentsById.has(department.id)) {
       departmentsById.set(department.id, department);
     }
   }
-  return [...departmentsById.values()].slice(0, MAX_DEPARTMENTS_PER_INCIDENT);
+  return [...departmentsById.values()].slice(0, maxCount);
 }
 
 /** For states whose department ids derive from the number. */
