@@ -52,7 +52,7 @@ function convertRow(
     sourceId: row.id,
     type: rule?.type ?? 'other',
     typeCode: row.code,
-    typeText: rule ? `${row.code} ${rule.label}` : row.code,
+    typeText: rule?.label ? `${row.code} ${rule.label}` : row.code,
     ...detectDrill([row.code]),
     ...location,
     status: row.end_time > 0 ? 'ended' : 'active',

@@ -6,4 +6,6 @@ export const TYPE_RULES: TypeRule[] = [
   { code: /^B\d*$/, type: 'fire', label: 'Brandeinsatz' },
   { code: /^T\d*$/, type: 'technical', label: 'Technischer Einsatz' },
   { code: /^G\d*$/, type: 'hazmat', label: 'Gefährliche Stoffe' },
+  // No drill code is known; these are the keywords themselves.
+  { code: /^(ÜBUNG|PROBE)$/, type: 'other' },
 ];
