@@ -1,0 +1,5 @@
+/* global __dirname */
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+
+module.exports = getConfig(path.dirname(__dirname), { isPublicConfig: true }).exp;

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createURL } from 'expo-linking';
+import { App } from '@/App';
+import type { Services } from '@/services/services';
+
+const hostUri = Constants.expoConfig?.hostUri;
+const publicUrl = hostUri ? `http://${hostUri}` : window.location.origin;
+const apiUrl = new URL(publicUrl);
+apiUrl.port = process.env.EXPO_PUBLIC_API_PORT ?? apiUrl.port;
+
+const services: Services = {
+  apiUrl: apiUrl.origin,
+  publicUrl,
+  linkPrefixes: [publicUrl, createURL('/')],
+  fetch: (url, init) => fetch(url, init),
+};
+
+registerRootComponent(() => <App services={services} />);

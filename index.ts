@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createURL } from 'expo-linking';
+import { createElement } from 'react';
+import { App } from '@/App';
+import { getPublicUrl } from '@/services/publicUrl';
+import type { Services } from '@/services/services';
+
+const publicUrl = getPublicUrl();
+
+const services: Services = {
+  apiUrl: publicUrl,
+  publicUrl,
+  linkPrefixes: [publicUrl, createURL('/')],
+  fetch: (url, init) => fetch(url, init),
+};
+
+registerRootComponent(() => createElement(App, { services }));

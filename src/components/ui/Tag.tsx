@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, useAppTheme, type ColorName } from '@/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const TONE_COLORS = {
+  neutral: { fill: 'card', label: 'secondaryText' },
+  active: { fill: 'activeContainer', label: 'active' },
+  accent: { fill: 'accentContainer', label: 'accent' },
+  warning: { fill: 'warningContainer', label: 'warning' },
+} satisfies Record<string, { fill: ColorName; label: ColorName }>;
+
+export interface TagProps {
+  label: string;
+  icon?: LucideIcon;
+  tone?: keyof typeof TONE_COLORS;
+}
+
+export function Tag({ label, icon, tone = 'neutral' }: TagProps): ReactNode {
+  const { palette } = useAppTheme();
+  const colors = TONE_COLORS[tone];
+  return (
+    <View style={[styles.tag, { backgroundColor: palette[colors.fill] }]}>
+      {icon && <Icon icon={icon} size={14} color={colors.label} />}
+      <AppText variant="captionBold" color={colors.label} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: 16,
+  },
+  label: { flexShrink: 1 },
+});

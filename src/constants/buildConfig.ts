@@ -1,0 +1,16 @@
+import Constants from 'expo-constants';
+import { Platform, type PlatformOSType } from 'react-native';
+
+/** The `extra` object of app.config.ts. */
+interface ExtraConfig {
+  publicUrl?: string;
+  hasGoogleMapsKey?: Partial<Record<PlatformOSType, boolean>>;
+}
+
+const extra: ExtraConfig = Constants.expoConfig?.extra ?? {};
+
+export const BUILD_CONFIG = {
+  version: Constants.expoConfig?.version,
+  publicUrl: extra.publicUrl,
+  hasGoogleMapsKey: extra.hasGoogleMapsKey?.[Platform.OS] === true,
+};

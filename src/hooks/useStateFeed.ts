@@ -1,0 +1,40 @@
+import { api, POLLING_OPTIONS, type Incident, type StateCode } from '@/services/api';
+import { useAppSelector } from '@/store/hooks';
+import { getFeedStatus, type FeedStatus } from '@/utils/feedStatus';
+import { useClock } from './useClock';
+
+const NO_INCIDENTS: Incident[] = [];
+
+export interface StateFeed {
+  stateCode: StateCode;
+  status: FeedStatus;
+  /** Active incidents, newest first. Unchanged incidents keep their identity across refreshes. */
+  incidents: Incident[];
+  /** Incidents that the source reported but that did not fit into device storage. */
+  omittedIncidentCount: number;
+  /** The server's last successful poll of the source. */
+  lastOkAt: string | null;
+  refresh: () => Promise<unknown>;
+}
+
+/** A state's active incidents from its snapshot, which this hook keeps up to date. */
+export function useStateFeed(stateCode: StateCode): StateFeed {
+  const snapshot = useAppSelector((state) => state.snapshots[stateCode].snapshot);
+  const { hasRequestFailed, refetch } = api.useGetStateIncidentsQuery(
+    { code: stateCode },
+    {
+      ...POLLING_OPTIONS,
+      // Unlike `isError`, `error` persists while the next attempt is running.
+      selectFromResult: ({ error }) => ({ hasRequestFailed: error !== undefined }),
+    },
+  );
+  const status = useClock((nowMs) => getFeedStatus(snapshot, hasRequestFailed, nowMs));
+  return {
+    stateCode,
+    status,
+    incidents: snapshot?.incidents ?? NO_INCIDENTS,
+    omittedIncidentCount: snapshot ? snapshot.reportedIncidentCount - snapshot.incidents.length : 0,
+    lastOkAt: snapshot?.lastOkAt ?? null,
+    refresh: refetch,
+  };
+}

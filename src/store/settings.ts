@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { stateCodeSchema } from '@/services/api/responseSchemas';
+import { createPersistedReducer } from './persistence';
+
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_SETTINGS = ['system', 'de', 'en'] as const;
+
+// Each fallback is the default, and replaces an unreadable stored value without affecting others.
+const settingsSchema = v.object({
+  theme: v.fallback(v.picklist(THEME_SETTINGS), 'system'),
+  language: v.fallback(v.picklist(LANGUAGE_SETTINGS), 'system'),
+  lastStateCode: v.fallback(stateCodeSchema, 'NO'),
+  isIntroductionDismissed: v.fallback(v.boolean(), false),
+  notificationsEnabled: v.fallback(v.boolean(), false),
+  pushToken: v.fallback(v.nullable(v.string()), null),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+const initialState: Settings = v.getFallbacks(settingsSchema);
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    updateSettings: (settings, { payload }: PayloadAction<Partial<Settings>>) => {
+      Object.assign(settings, payload);
+    },
+  },
+});
+
+export const { updateSettings } = settingsSlice.actions;
+
+export const settingsReducer = createPersistedReducer(settingsSlice.reducer, {
+  key: 'settings',
+  schema: settingsSchema,
+});

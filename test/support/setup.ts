@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('./mocks/dateTimePicker'),
+);
+jest.mock('react-native-maps', () => jest.requireActual('./mocks/reactNativeMaps'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-linking', () => ({ getInitialURL: jest.fn() }));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+beforeEach(async () => {
+  jest.clearAllTimers();
+  jest.setSystemTime(new Date('2027-01-12T14:30:00+01:00'));
+  await AsyncStorage.clear();
+});
