@@ -33,3 +33,9 @@ export function getFeedStatus(
   if (isOutdated(Date.parse(snapshot.fetchedAt), nowMs)) return 'outdated';
   return snapshot.sourceOk ? 'current' : 'sourceDown';
 }
+
+/** The status of incidents from another request, such as a history day, given their state's status. */
+export function combineFeedStatus(stateStatus: FeedStatus, hasRequestFailed: boolean): FeedStatus {
+  if (hasRequestFailed || stateStatus === 'unavailable') return 'offline';
+  return stateStatus === 'loading' ? 'current' : stateStatus;
+}

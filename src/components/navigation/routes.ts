@@ -4,7 +4,8 @@ import type { StateCode } from '@/services/api';
 
 export type TabParamList = {
   Map: { stateCode: StateCode };
-  History: undefined;
+  /** Unvalidated, because both values can come from a URL. */
+  History: { state?: string; date?: string } | undefined;
   Departments: undefined;
   Settings: undefined;
 };

@@ -8,6 +8,7 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useStateFeed } from '@/hooks/useStateFeed';
 import type { Incident } from '@/services/api';
 import { SPACING } from '@/theme';
+import { combineFeedStatus } from '@/utils/feedStatus';
 import { DepartmentsSection } from './DepartmentsSection';
 import { IncidentHeader } from './IncidentHeader';
 import { IncidentTimes } from './IncidentTimes';
@@ -24,8 +25,8 @@ export function IncidentDetail({ incident, hasRequestFailed }: IncidentDetailPro
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
   const feed = useStateFeed(incident.stateCode);
-  const status = hasRequestFailed || feed.status === 'unavailable' ? 'offline' : feed.status;
-  const isCurrent = status === 'current' || status === 'loading';
+  const status = combineFeedStatus(feed.status, hasRequestFailed);
+  const isCurrent = status === 'current';
   const isListed = feed.incidents.some(({ id }) => id === incident.id);
   const lastConfirmedAt = isListed && feed.lastOkAt !== null ? feed.lastOkAt : incident.fetchedAt;
 

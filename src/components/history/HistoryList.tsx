@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { IncidentRow } from '@/components/incident/IncidentRow';
+import { ListGroupHeader } from '@/components/ui/ListGroupHeader';
+import type { HistoryDay } from '@/hooks/useHistoryDay';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
+import { useOpenIncident } from '@/hooks/useOpenIncident';
+import type { Incident } from '@/services/api';
+import { CENTERED_CONTENT } from '@/theme';
+import { formatHourTitle, groupIncidentsByHour } from '@/utils/hourGroups';
+import { HistoryPlaceholder } from './HistoryPlaceholder';
+
+interface HistoryListProps {
+  day: HistoryDay;
+  incidents: Incident[];
+  today: string;
+  header: ReactElement;
+}
+
+export function HistoryList({ day, incidents, today, header }: HistoryListProps): ReactNode {
+  const { t } = useTranslation();
+  const openIncident = useOpenIncident();
+  const { isRefreshing, startRefresh } = useManualRefresh(day.refresh);
+  const hourGroups = useMemo(() => groupIncidentsByHour(incidents), [incidents]);
+  const activeTag = day.feedStatus === 'current' ? 'current' : 'stale';
+  return (
+    <SectionList
+      sections={hourGroups}
+      renderItem={({ item }) => (
+        <IncidentRow incident={item} today={today} activeTag={activeTag} onPress={openIncident} />
+      )}
+      renderSectionHeader={({ section }) => (
+        <ListGroupHeader
+          title={formatHourTitle(t, section.hourStartMs)}
+          detail={t('incident.count', { count: section.data.length })}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<HistoryPlaceholder day={day} />}
+      initialNumToRender={20}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CENTERED_CONTENT}
+    />
+  );
+}

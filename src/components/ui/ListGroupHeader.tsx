@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, SPACING } from '@/theme';
+import { AppText } from './AppText';
+
+export function ListGroupHeader({ title, detail }: { title: string; detail: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      aria-label={`${title}, ${detail}`}
+      style={styles.header}
+    >
+      <AppText variant="label">{title}</AppText>
+      <AppText variant="small" color="secondaryText">
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+    backgroundColor: palette.card,
+  },
+}));
