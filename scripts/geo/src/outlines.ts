@@ -13,7 +13,7 @@ const PRECISION_DEGREES = 1 / 10 ** COORDINATE_DECIMALS;
  * Factors on the simplification interval. The map draws a small state at a larger scale, and an
  * uncovered one only as background. A shared arc takes the smaller factor.
  */
-const STATE_INTERVAL_FACTORS: Record<string, number> = { V: 0.6, B: 0.9, K: 2, S: 2 };
+const STATE_INTERVAL_FACTORS: Record<string, number> = { V: 0.5, B: 0.8, K: 2, S: 2 };
 const CITY_INTERVAL_FACTOR = 0.6;
 const MAX_CITY_AREA_SQUARE_METERS = 170e6;
 

@@ -1,16 +1,17 @@
-import { groups, rollup, sort, sum } from 'd3-array';
+import { groups, min, rollup, sort, sum } from 'd3-array';
 import { getDistance, projectPosition, roundCoordinate } from './coordinates';
-import { getDistrictId, isCoveredDistrict } from './districts';
+import { DISTRICT_NAMES, getDistrictId, isCoveredDistrict } from './districts';
 import type { Settlement } from './input';
 
 /** GeoNames counts a large city's quarters in the city's own row too. */
 const LARGE_CITY_POPULATION = 100_000;
-/** A town of this size is included however close it is to a larger one. */
-const LARGE_TOWN_POPULATION = 12_000;
-const MIN_POPULATION = 5_000;
-/** Smaller towns fill a district up to this count. */
-const MIN_TOWNS_PER_DISTRICT = 4;
-const MIN_SPACING_KM = 8;
+/** The smaller a town, the farther it must be from the selected towns of its district. */
+const SPACING_RULES = [
+  { minPopulation: 12_000, minDistanceKm: 0 },
+  { minPopulation: 8_000, minDistanceKm: 5 },
+  { minPopulation: 2_500, minDistanceKm: 9 },
+  { minPopulation: 800, minDistanceKm: 14 },
+];
 
 const NAME_QUALIFIER = / (an|am|a\.d\.|bei|im|in|ob) .+|-Niederösterreich/;
 
@@ -40,17 +41,20 @@ function listCandidates(settlements: Settlement[]): Candidate[] {
   return sort(candidates, (candidate) => -candidate.population);
 }
 
-function isMainTown(candidate: Candidate, largerTowns: Town[]): boolean {
-  const districtTownCount = largerTowns.filter(
-    (town) => town.districtId === candidate.districtId,
-  ).length;
-  if (districtTownCount === 0 || candidate.population >= LARGE_TOWN_POPULATION) return true;
-  if (districtTownCount >= MIN_TOWNS_PER_DISTRICT && candidate.population < MIN_POPULATION)
-    return false;
+function isMainTown(candidate: Candidate, selectedTowns: Town[]): boolean {
+  const districtTowns = selectedTowns.filter((town) => town.districtId === candidate.districtId);
   const point = projectPosition([candidate.lon, candidate.lat]);
-  return largerTowns.every(
-    ({ lon, lat }) => getDistance(point, projectPosition([lon, lat])) >= MIN_SPACING_KM,
+  const distanceKm =
+    min(districtTowns, ({ lon, lat }) => getDistance(point, projectPosition([lon, lat]))) ??
+    Infinity;
+  return SPACING_RULES.some(
+    (rule) => candidate.population >= rule.minPopulation && distanceKm >= rule.minDistanceKm,
   );
+}
+
+function isDistrictNamesake(town: Town): boolean {
+  const districtName = DISTRICT_NAMES[town.districtId];
+  return districtName === town.name || districtName === getShortName(town);
 }
 
 function getShortName(town: Town): string {
@@ -59,10 +63,12 @@ function getShortName(town: Town): string {
 
 /** Selects map labels, largest first. A name keeps its qualifier only if it needs it to be unique. */
 export function selectTowns(settlements: Settlement[]): Town[] {
-  const towns: Town[] = [];
-  for (const candidate of listCandidates(settlements)) {
-    if (isMainTown(candidate, towns)) towns.push(candidate);
+  const candidates = listCandidates(settlements);
+  const towns = candidates.filter(isDistrictNamesake);
+  for (const candidate of candidates) {
+    if (!towns.includes(candidate) && isMainTown(candidate, towns)) towns.push(candidate);
   }
+  towns.sort((first, second) => second.population - first.population);
   const shortNameCounts = rollup(towns, (namesakes) => namesakes.length, getShortName);
   return towns.map((town) => ({
     name: shortNameCounts.get(getShortName(town)) === 1 ? getShortName(town) : town.name,

@@ -6,7 +6,7 @@ import type { Input } from '../input';
 import { runMapshaper } from '../mapshaper';
 import { readBorderLandmarks, readInnerLandmarks, type Site } from './landmarks';
 import type { GeoNamesRow } from './rows';
-import { smoothArc } from './smoothing';
+import { smoothArcs } from './smoothing';
 import { warpArcs } from './warping';
 
 /** Encloses Austria with a margin. */
@@ -74,7 +74,7 @@ export async function buildApproximateAreas(rows: GeoNamesRow[]): Promise<Input[
     { 'cells.json': buildVoronoiCells([...rowSites, ...readInnerLandmarks()]) },
   );
   const arcs = warpArcs(
-    topology.arcs.map(smoothArc),
+    smoothArcs(topology.arcs),
     getArcIndexesByDistrict(topology),
     readBorderLandmarks(),
   );

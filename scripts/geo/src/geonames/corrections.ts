@@ -27,6 +27,12 @@ export const ROW_CORRECTIONS: Record<number, Partial<Settlement>> = {
   2777839: { name: 'Großengersdorf' },
   2782321: { name: 'Aspang-Markt' },
   2782347: { name: 'Aschbach-Markt' },
+  // Another row of the municipality counts the same inhabitants.
+  2601384: { population: 0 }, // Neu-Guntramsdorf
+  2768271: { population: 0 }, // Puchheim
+  2782285: { population: 0 }, // Attnang
+  11551033: { population: 0 }, // Schärding Vorstadt
+  11593866: { population: 0 }, // Kirchenviertel
 };
 
 /** GeoNames ids of duplicates and of villages with a wrong position or municipality. */
@@ -35,6 +41,7 @@ export const EXCLUDED_ROW_IDS = new Set([
   2765095, // Siegersdorf bei Herberstein
   2768148, // Rabenwald
   2768854, // Pichling bei Mooskirchen
+  2774294, // Klaus
   2778454, // Glojach
   2772944, // Lanzendorf
   3335088, // Höf

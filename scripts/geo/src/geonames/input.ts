@@ -8,7 +8,7 @@ export async function loadGeoNamesInput(): Promise<Input> {
   const rows = readGeoNamesRows();
   return {
     areas: await buildApproximateAreas(rows),
-    simplifyIntervalMeters: 550,
+    simplifyIntervalMeters: 600,
     settlements: buildSettlements(rows),
     origin: { isApproximate: true, credits: [GEONAMES_CREDIT, OPENSTREETMAP_CREDIT] },
   };

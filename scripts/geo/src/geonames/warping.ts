@@ -22,7 +22,7 @@ function displaceArcs(arcs: Point[][], from: Point, to: Point, radiusKm: number)
   );
 }
 
-/** Deforms `arcs` until each landmark lies on the boundary between its two districts. */
+/** Deforms `arcs` so that the boundary between each landmark's two districts passes close to it. */
 export function warpArcs(
   arcs: Point[][],
   arcIndexesByDistrict: Map<string, number[]>,
@@ -39,8 +39,7 @@ export function warpArcs(
       const target = projectPosition([lon, lat]);
       const nearest = least(boundary, (point) => getDistance(point, target));
       if (!nearest) {
-        console.log(`Landmark "${name}": ${districtId} and ${neighborId} share no boundary`);
-        continue;
+        throw new Error(`Landmark "${name}": ${districtId} and ${neighborId} share no boundary`);
       }
       warpedArcs = displaceArcs(warpedArcs, nearest, target, radiusKm);
     }

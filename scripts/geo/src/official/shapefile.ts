@@ -2,9 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { DISTRICT_NAMES, getDistrictId, getStateCode, isCoveredDistrict } from '../districts';
 import type { PolygonLayer } from '../input';
 import { runMapshaper } from '../mapshaper';
+import { joinContainingPolygon } from '../polygons';
 
-/** MGI / Austria Lambert (EPSG:31287), with the datum shift that a .prj file omits. */
+/** MGI / Austria Lambert. Named explicitly, because a .prj file can omit the datum shift. */
 const SHAPEFILE_CRS = 'EPSG:31287';
+const GRAZ_CENTER = { lat: 47.07, lon: 15.44 };
 
 export type MunicipalityLayer = PolygonLayer<{ code: string; name: string }>;
 
@@ -22,11 +24,18 @@ function assertDistrictsMatch(municipalities: MunicipalityLayer): void {
   if (unknownId) throw new Error(`The shapefile's district ${unknownId} is not in DISTRICT_NAMES`);
 }
 
+async function assertProjectionMatches(municipalities: MunicipalityLayer): Promise<void> {
+  const [center] = await joinContainingPolygon([GRAZ_CENTER], municipalities, 'name');
+  if (center?.name !== 'Graz') throw new Error(`The shapefile is not in ${SHAPEFILE_CRS}`);
+}
+
 /** Reads Statistik Austria's zipped municipality shapefile and reprojects it to WGS 84. */
 export async function readMunicipalityShapefile(filePath: string): Promise<MunicipalityLayer> {
   const municipalities = await runMapshaper<MunicipalityLayer>(
     [
       '-i municipalities.zip',
+      // mapshaper also imports the archive's text files, as tables.
+      '-target * type=polygon',
       '-filter-fields g_id,g_name',
       '-each "code = String(g_id), name = g_name"',
       '-dissolve code copy-fields=name',
@@ -38,5 +47,6 @@ export async function readMunicipalityShapefile(filePath: string): Promise<Munic
     throw new Error(`${filePath} is not a zipped shapefile with g_id and g_name: ${cause.message}`);
   });
   assertDistrictsMatch(municipalities);
+  await assertProjectionMatches(municipalities);
   return municipalities;
 }
