@@ -3,7 +3,12 @@ import { z } from 'zod';
 import type { Imprint } from '../operator/schemas.js';
 import { SOURCE_ADAPTERS } from '../sources/adapters.js';
 import { mapStateCodes, type StateCode } from '../states/states.js';
-import { type Environment, parseEnvironment, readEnvironment } from './environment.js';
+import {
+  DEFAULT_PORT,
+  type Environment,
+  parseEnvironment,
+  readEnvironment,
+} from './environment.js';
 import { StartError } from './startError.js';
 import {
   apnsKeyFileVariable,
@@ -23,7 +28,7 @@ const DEFAULT_APPLICATION_ID = 'at.einsatzblick.app';
 
 const variablesSchema = z.object({
   DATABASE_URL: databaseUrlVariable.default('postgres://postgres@127.0.0.1:5432/einsatzblick'),
-  PORT: defineIntegerVariable(0, 65_535).default(3000),
+  PORT: defineIntegerVariable(0, 65_535).default(DEFAULT_PORT),
   LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').optional(),
   PUBLIC_URL: originVariable.optional(),
   WEB_DIRECTORY: pathVariable.prefault('dist'),

@@ -6,6 +6,8 @@ import { StartError } from './startError.js';
 
 export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 
+export const DEFAULT_PORT = 3000;
+
 export type Environment = Record<string, string | undefined>;
 
 /** The variables of the optional `.env` file, overridden by those of the process. */

@@ -1,7 +1,7 @@
 import express, { type IRouter, type RequestHandler } from 'express';
 import type { z } from 'zod';
+import { parseInput } from './parseInput.js';
 import { PreparedBody } from './preparedBody.js';
-import { ProblemError } from './problem.js';
 import type { RouteDefinition } from './routeDefinition.js';
 
 export const MAX_BODY_KILOBYTES = 16;
@@ -21,13 +21,6 @@ type RouteHandler<Definition extends RouteDefinition> = (
 ) => RouteResult<Definition> | Promise<RouteResult<Definition>>;
 
 const parseJsonBody = express.json({ limit: `${MAX_BODY_KILOBYTES}kb` });
-
-function parseInput(schema: z.ZodType, input: unknown, errorStatus: number): unknown {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new ProblemError(errorStatus, `${issue?.path.join('.') || 'JSON body'}: ${issue?.message}`);
-}
 
 /** Registers `handleRequest` behind `middleware` and the validation that `definition` declares. */
 export function addRoute<Definition extends RouteDefinition>(

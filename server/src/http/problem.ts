@@ -6,7 +6,7 @@ export const problemSchema = z
   .object({ title: z.string(), status: z.int(), detail: z.string() })
   .meta({ id: 'Problem', description: 'RFC 9457 problem details.' });
 
-type Problem = z.infer<typeof problemSchema>;
+export type Problem = z.infer<typeof problemSchema>;
 
 /** Thrown by a handler to answer with a problem. `message` becomes its `detail`. */
 export class ProblemError extends Error {

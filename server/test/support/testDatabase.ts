@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { pino } from 'pino';
 import { afterAll, beforeEach } from 'vitest';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../dev/databaseAdministration.js';
 import { loadConfig } from '../../src/config/config.js';
 import { readEnvironment } from '../../src/config/environment.js';
 import { openDatabase } from '../../src/db/database.js';
@@ -9,25 +13,20 @@ import { migrateDatabase } from '../../src/db/migrate.js';
 
 export const silentLogger = pino({ level: 'silent' });
 
-function buildDatabaseUrl(databaseName) {
-  const url = new URL(loadConfig({ DATABASE_URL: readEnvironment().DATABASE_URL }).databaseUrl);
-  url.pathname = databaseName;
-  return url.href;
-}
+const configuredDatabaseUrl = loadConfig({
+  DATABASE_URL: readEnvironment().DATABASE_URL,
+}).databaseUrl;
 
-async function runMaintenanceQuery(query) {
-  const client = new pg.Client(buildDatabaseUrl('postgres'));
-  await client.connect();
-  await client.query(query).finally(() => client.end());
+/** The URL of a database that does not exist yet, on the configured PostgreSQL server. */
+export function createUniqueDatabaseUrl() {
+  const name = `einsatzblick_test_${randomUUID().replaceAll('-', '')}`;
+  return replaceDatabaseName(configuredDatabaseUrl, name);
 }
 
 export async function createEmptyDatabase() {
-  const name = `einsatzblick_test_${randomUUID().replaceAll('-', '')}`;
-  await runMaintenanceQuery(`create database ${name}`);
-  return {
-    databaseUrl: buildDatabaseUrl(name),
-    dropDatabase: () => runMaintenanceQuery(`drop database ${name} with (force)`),
-  };
+  const databaseUrl = createUniqueDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  return { databaseUrl, dropDatabase: () => dropDatabase(databaseUrl) };
 }
 
 /** Gives the calling test file a migrated database that is emptied before each test. */
