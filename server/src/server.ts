@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { Config } from './config/config.js';
-import { type Database, openDatabase } from './db/database.js';
+import { type Database, openDatabase, REQUEST_QUERY_TIMEOUT_MS } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createApp } from './http/app.js';
 import { startHttpServer } from './http/httpServer.js';
@@ -60,12 +60,14 @@ function startBackgroundTasks(
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config, logger, pushSenders, middleware } = options;
   await migrateDatabase(config.databaseUrl);
-  const database = openDatabase(config.databaseUrl, logger);
+  // With two pools, requests and background tasks never wait for each other's connections.
+  const database = openDatabase(config.databaseUrl, logger, REQUEST_QUERY_TIMEOUT_MS);
+  const backgroundDatabase = openDatabase(config.databaseUrl, logger);
   const pushProviders = [...pushSenders.keys()];
   const app = createApp({ config, database, logger, pushProviders }, middleware);
   const httpServer = await startHttpServer(app, config.port, config.listenAddress);
   const abortController = new AbortController();
-  const backgroundTasks = startBackgroundTasks(database, options, abortController.signal);
+  const backgroundTasks = startBackgroundTasks(backgroundDatabase, options, abortController.signal);
 
   const connectedSources = STATE_CODES.filter((stateCode) => config.sourceUrls[stateCode]);
   logger.info({ port: httpServer.port, connectedSources, pushProviders }, 'Server started');
@@ -75,7 +77,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       abortController.abort();
       await Promise.all([httpServer.close(), backgroundTasks]);
       for (const sender of pushSenders.values()) await sender.close?.();
-      await database.$client.end();
+      await Promise.all([database.$client.end(), backgroundDatabase.$client.end()]);
       logger.info('Server stopped');
     },
   };

@@ -3,8 +3,9 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 8000;
+export const CONNECTION_TIMEOUT_MS = 4000;
+export const REQUEST_QUERY_TIMEOUT_MS = 4000;
+const BACKGROUND_QUERY_TIMEOUT_MS = 30_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -12,11 +13,15 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The connection pool or a transaction. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
-export function openDatabase(databaseUrl: string, logger: Logger): Database {
+export function openDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  queryTimeoutMs = BACKGROUND_QUERY_TIMEOUT_MS,
+): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     // Releases the row locks of a server that lost its network during a transaction.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,

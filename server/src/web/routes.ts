@@ -62,13 +62,10 @@ async function findIncidentPreview(
   }
 }
 
-/** Serves the browser version as it is on disk at start. */
-export function addWebRoutes(router: IRouter, { config, database, logger }: RouteContext): void {
+/** Serves the browser version as it is on disk at start. Adds no route if it is not built. */
+export function addWebRoutes(router: IRouter, { config, database }: RouteContext): void {
   const templatePath = path.join(config.webDirectory, 'index.html');
-  if (!existsSync(templatePath)) {
-    logger.info('WEB_DIRECTORY has no index.html: serving the API only');
-    return;
-  }
+  if (!existsSync(templatePath)) return;
   const template = readFileSync(templatePath, 'utf8');
 
   function sendPage(
