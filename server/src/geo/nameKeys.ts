@@ -14,6 +14,10 @@ const DEPENDENT_PARTS = createWordSet(
 );
 /** They abbreviate a connector: "Krems/Donau", "Unterach (Attersee)", "Neudörfl, Leitha". */
 const CONNECTOR_PUNCTUATION = /[/(,]/g;
+const QUALIFIER_ABBREVIATIONS = new Map([
+  ['t', 'tirol'],
+  ['bgld', 'burgenland'],
+]);
 
 /** The forms under which a settlement name is compared. */
 export interface NameKeys {
@@ -28,7 +32,10 @@ function splitQualifier(name: string): { baseWords: string[]; qualifier: string 
   const words = foldWords(name.replace(CONNECTOR_PUNCTUATION, ' an '));
   const connectorIndex = words.findIndex((word, index) => index > 0 && CONNECTORS.has(word));
   if (connectorIndex === -1) return { baseWords: words, qualifier: '' };
-  const qualifierWords = words.slice(connectorIndex).filter((word) => !CONNECTORS.has(word));
+  const qualifierWords = words
+    .slice(connectorIndex)
+    .filter((word) => !CONNECTORS.has(word))
+    .map((word) => QUALIFIER_ABBREVIATIONS.get(word) ?? word);
   return {
     baseWords: words.slice(0, connectorIndex),
     // The dative ending is optional: "im Marchfeld", "im Marchfelde".

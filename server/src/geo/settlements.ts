@@ -79,9 +79,8 @@ export function findLocalSettlement(name: string, districtIds: string[]): Settle
   if (candidates.length > 0) {
     return findMunicipality(name, districtIds) ?? selectSettlement(candidates, name);
   }
+  const partialMatches = shortKeys.flatMap((key) => findEntries(key, districtIds));
   // Two different qualifiers denote two settlements: St. Georgen "am Reith" and "am Ybbsfelde".
-  const partialMatches = shortKeys
-    .flatMap((key) => findEntries(key, districtIds))
-    .filter((entry) => !(hasQualifier && entry.hasQualifier));
+  if (hasQualifier && partialMatches.some((entry) => entry.hasQualifier)) return null;
   return selectSettlement(partialMatches, name);
 }

@@ -6,8 +6,8 @@ import { createDepartment, deduplicateDepartments } from '../shared/departments.
 import { createOptionalObjectSchema, optionalText } from '../shared/fields.js';
 import { parseEnvelope } from '../shared/rows.js';
 import { SourceError } from '../sourceError.js';
-import { REPEATED_NAME_ZONES } from './repeatedNames.js';
-import { getZoneDistrictIds, parseZone } from './zones.js';
+import { MUNICIPALITY_NAMESAKES, REPEATED_NAME_ZONES } from './repeatedNames.js';
+import { parseZone, type Zone } from './zones.js';
 
 const UNIT_NUMBER = /^\d{4,6}(?= )/;
 const DEPARTMENT_SUFFIX = / ?\((FF|FW|Feuerwehr)\)$/i;
@@ -26,14 +26,14 @@ const detailSchema = z
   .refine((detail) => detail.Dispo !== null || detail.n !== null, { path: ['Dispo'] });
 
 /** A spreadsheet drops the leading zero of a six-digit `unitNumber`. */
-function getUnitZone(unitNumber: string): string | null {
+function getUnitZone(unitNumber: string): Zone | null {
   return parseZone(unitNumber.slice(0, unitNumber.length === 5 ? 1 : 2));
 }
 
 /** Returns null for a vehicle. `homeZone` is the unit's own zone, where its number is known. */
 function parseUnit(
   unitName: string,
-  { homeZone, incidentZone }: { homeZone: string | null; incidentZone: string | null },
+  { homeZone, incidentZone }: { homeZone: Zone | null; incidentZone: Zone | null },
 ): Department | null {
   const name = stripDepartmentPrefix(
     unitName.replace(UNIT_NUMBER, '').replace(DEPARTMENT_SUFFIX, ''),
@@ -41,25 +41,26 @@ function parseUnit(
   if (VEHICLE_MARKER.test(name)) return null;
 
   const zone = homeZone ?? incidentZone;
-  const zoneDistrictIds = getZoneDistrictIds(zone);
-  const namesakeZones = REPEATED_NAME_ZONES.get(createSlug(name));
+  const zoneDistrictIds = zone?.districtIds ?? [];
+  const slug = createSlug(name);
+  const namesakeZones = REPEATED_NAME_ZONES.get(slug);
   if (namesakeZones && zone !== null) {
     // No repeated name belongs to a statutory city, so the zone's first district applies.
-    const isZoneCertain = homeZone !== null || namesakeZones.includes(zone);
+    const isZoneCertain = homeZone !== null || namesakeZones.includes(zone.code);
     const districtId = isZoneCertain ? zoneDistrictIds[0] : null;
-    return createDepartment({ stateCode: 'NO', name, key: `${zone} ${name}`, districtId });
+    return createDepartment({ stateCode: 'NO', name, key: `${zone.code} ${name}`, districtId });
   }
   const districtId = homeZone !== null && zoneDistrictIds.length === 1 ? zoneDistrictIds[0] : null;
   return createDepartment({
     stateCode: 'NO',
     name,
     districtId,
-    incidentDistrictIds: zoneDistrictIds,
+    incidentDistrictIds: MUNICIPALITY_NAMESAKES.has(slug) ? [] : zoneDistrictIds,
   });
 }
 
 /** The departments in a detail response. Throws `SourceError` if `body` is unusable. */
-export function parseDetail(body: string, incidentZone: string | null): Department[] {
+export function parseDetail(body: string, incidentZone: Zone | null): Department[] {
   const units = parseEnvelope(body, detailSchema).Dispo ?? [];
   const unitNames = units.map((unit) => unit.n).filter((unitName) => unitName !== null);
   return deduplicateDepartments(

@@ -9,12 +9,12 @@ import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.j
 import { findTypeRule } from '../shared/typeRules.js';
 import { SourceError } from '../sourceError.js';
 import { TYPE_RULES } from './typeRules.js';
-import { getZoneDistrictIds, parseZone } from './zones.js';
+import { parseZone, type Zone } from './zones.js';
 
 export interface LowerAustriaIncident extends ReportedIncident {
   /** The argument of the detail request. */
   detailToken: string | null;
-  zone: string | null;
+  zone: Zone | null;
 }
 
 const TEST_LOCATION = /^(demoviertel|demogemeinde|sirenenstadt)$/i;
@@ -49,7 +49,7 @@ function hasTestLocation(row: Row): boolean {
 }
 
 function locateRow(row: Row): IncidentLocation {
-  const districtIds = getZoneDistrictIds(row.zone);
+  const districtIds = row.zone?.districtIds ?? [];
   return hasTestLocation(row)
     ? { ...resolveLocation(null, 'NO', districtIds), locationText: row.location }
     : resolveLocation(row.location, 'NO', districtIds);

@@ -76,3 +76,14 @@ export const REPEATED_NAME_ZONES = new Map([
   ['zissersdorf', ['08', '09']],
   ['zwentendorf', ['13', '19']],
 ]);
+
+/** The slugs of village departments whose name matches a municipality in another zone. */
+export const MUNICIPALITY_NAMESAKES = new Set([
+  'aggsbach',
+  'buchbach',
+  'harmannsdorf',
+  'hoehenberg',
+  'kirchstetten',
+  'pyhra',
+  'wolfpassing',
+]);

@@ -1,5 +1,11 @@
+export interface Zone {
+  /** Two digits. */
+  code: string;
+  districtIds: string[];
+}
+
 /** Official district codes by zone. A statutory city follows the district that surrounds it. */
-const ZONE_DISTRICT_IDS = new Map([
+export const ZONE_DISTRICT_IDS = new Map([
   ['01', ['305', '303']],
   ['02', ['306']],
   ['03', ['307']],
@@ -22,22 +28,17 @@ const ZONE_DISTRICT_IDS = new Map([
   ['22', ['325']],
 ]);
 
-/** The parts of the dissolved district Wien-Umgebung, with the zones that they joined. */
-const FORMER_ZONES = new Map([
-  ['061', '19'],
-  ['062', '17'],
-  ['063', '03'],
+/** The parts of the dissolved district Wien-Umgebung, with the zone and district that they joined. */
+const FORMER_ZONES = new Map<string, Zone>([
+  ['061', { code: '19', districtIds: ['321'] }],
+  ['062', { code: '17', districtIds: ['319'] }],
+  ['063', { code: '03', districtIds: ['307'] }],
 ]);
 
-export const ZONES = [...ZONE_DISTRICT_IDS.keys()];
-
-/** The current two-digit zone for `code`, whose leading zero may be missing. Null if unknown. */
-export function parseZone(code: string | null): string | null {
-  if (code === null) return null;
-  const zone = FORMER_ZONES.get(code.padStart(3, '0')) ?? code.padStart(2, '0');
-  return ZONE_DISTRICT_IDS.has(zone) ? zone : null;
-}
-
-export function getZoneDistrictIds(zone: string | null): string[] {
-  return ZONE_DISTRICT_IDS.get(zone ?? '') ?? [];
+/** The leading zero of `publishedCode` may be missing. Returns null for an unknown code. */
+export function parseZone(publishedCode: string | null): Zone | null {
+  if (publishedCode === null) return null;
+  const code = publishedCode.padStart(2, '0');
+  const districtIds = ZONE_DISTRICT_IDS.get(code);
+  return districtIds ? { code, districtIds } : (FORMER_ZONES.get(code.padStart(3, '0')) ?? null);
 }

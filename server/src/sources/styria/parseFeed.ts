@@ -14,7 +14,7 @@ import { createPlausibleInstant } from '../shared/publishedTime.js';
 import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
 import { findTypeRule } from '../shared/typeRules.js';
 import { SourceError } from '../sourceError.js';
-import { parseDepartment } from './departments.js';
+import { normalizeNumber, parseDepartment } from './departments.js';
 import { AREA_DISTRICT_IDS } from './districts.js';
 import { assignSourceIds } from './sourceIds.js';
 import { TYPE_RULES, TYPES_BY_CLASS } from './typeRules.js';
@@ -78,7 +78,7 @@ function convertRow(
   const point = publishedPoint && roundPoint(publishedPoint);
   const key = [
     date,
-    createSlug(number ?? name ?? ''),
+    createSlug(number === null ? (name ?? '') : normalizeNumber(number)),
     classification.typeCode ?? createSlug(classification.typeText ?? ''),
     point ? `${point.lat},${point.lon}` : '',
   ];
