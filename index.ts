@@ -3,6 +3,7 @@ import { createURL } from 'expo-linking';
 import { createElement } from 'react';
 import { App } from '@/App';
 import { getPublicUrl } from '@/services/publicUrl';
+import { createPushService } from '@/services/push/createPushService';
 import type { Services } from '@/services/services';
 
 const publicUrl = getPublicUrl();
@@ -12,6 +13,7 @@ const services: Services = {
   publicUrl,
   linkPrefixes: [publicUrl, createURL('/')],
   fetch: (url, init) => fetch(url, init),
+  push: createPushService(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

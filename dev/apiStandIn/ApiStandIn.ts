@@ -1,5 +1,7 @@
 import type { Incident, Problem, StateCode, Subscription } from '@/services/api';
 import { DAY_MS } from '@/utils/viennaTime';
+import { PUSH_MESSAGES_PATH } from '../push/pushMessage';
+import { PushOutbox } from './PushOutbox';
 import { getResponseBody, type StandInData } from './responses';
 import { buildIncident, SAMPLE_DEPARTMENTS, type IncidentOverrides } from './sampleData';
 
@@ -22,6 +24,7 @@ function waitUnlessAborted(delayMs: number, signal: AbortSignal | null | undefin
 /** Answers the API's routes from memory, and fails or delays on command. */
 export class ApiStandIn {
   readonly data: StandInData;
+  readonly outbox = new PushOutbox();
   readonly requests: { method: string; url: string; body: unknown }[] = [];
   failure: Failure | null = null;
   delayMs = 0;
@@ -40,6 +43,7 @@ export class ApiStandIn {
   addIncident(overrides?: IncidentOverrides): Incident {
     const incident = buildIncident(overrides);
     this.data.incidents.push(incident);
+    this.outbox.recordMessages(incident, this.data.subscriptions);
     return incident;
   }
 
@@ -73,11 +77,17 @@ export class ApiStandIn {
       case 'captivePortal':
         return new Response('<html>Log in</html>', { headers: { 'Content-Type': 'text/html' } });
       case null:
-        return method === 'GET'
-          ? this.readResource(new URL(url))
-          : this.writeSubscription(method, JSON.parse(String(body)));
+        return this.routeRequest(method, new URL(url), String(body));
     }
   };
+
+  private routeRequest(method: string, url: URL, body: string): Response {
+    if (method === 'GET') return this.readResource(url);
+    const subscription: Subscription = JSON.parse(body);
+    return url.pathname === PUSH_MESSAGES_PATH
+      ? Response.json({ messages: this.outbox.listMessages(subscription.pushToken) })
+      : this.writeSubscription(method, subscription);
+  }
 
   private readResource(url: URL): Response {
     const body = getResponseBody(this.data, url);

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { PushService } from './push/pushService';
 
 /** What an entry point hands to the app. */
 export interface Services {
@@ -9,6 +10,7 @@ export interface Services {
   /** URL prefixes that open the app. */
   linkPrefixes: string[];
   fetch: (url: string, init: RequestInit) => Promise<Response>;
+  push: PushService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

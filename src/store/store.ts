@@ -8,11 +8,17 @@ import {
 } from '@reduxjs/toolkit';
 import { api } from '@/services/api';
 import type { Services } from '@/services/services';
+import { favoritesReducer } from './favorites';
+import { pushServerReducer } from './notifications/pushServer';
+import { pushStatusReducer } from './notifications/pushStatus';
 import { settingsReducer } from './settings';
 import { snapshotsReducer } from './snapshots';
 
 const rootReducer = combineReducers({
   api: api.reducer,
+  favorites: favoritesReducer,
+  pushServer: pushServerReducer,
+  pushStatus: pushStatusReducer,
   settings: settingsReducer,
   snapshots: snapshotsReducer,
 });

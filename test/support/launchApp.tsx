@@ -4,6 +4,8 @@ import { useLocales } from 'expo-localization';
 import { Dimensions, Linking } from 'react-native';
 import { App } from '@/App';
 import { ApiStandIn } from '../../dev/apiStandIn/ApiStandIn';
+import { FakeNotificationBanner } from '../../dev/push/FakeNotificationBanner';
+import { FakePushService } from '../../dev/push/FakePushService';
 import { advanceTime } from './device';
 
 export const PUBLIC_URL = 'https://einsatzblick.example';
@@ -13,6 +15,7 @@ const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** Starts the whole app on the API stand-in. `relaunchApp` restarts it with its device storage. */
 export async function launchApp({
   api = new ApiStandIn(),
+  push = new FakePushService(),
   path = null,
   language = 'en',
   window = {},
@@ -23,13 +26,20 @@ export async function launchApp({
   getInitialURL.mockResolvedValue(path && `${PUBLIC_URL}${path}`);
   Linking.addEventListener.mockImplementation(() => ({ remove: jest.fn() }));
 
-  const defaultServices = {
+  const appServices = {
     apiUrl: PUBLIC_URL,
     publicUrl: PUBLIC_URL,
     linkPrefixes: [PUBLIC_URL],
     fetch: api.fetch,
+    push,
+    ...services,
   };
-  render(<App services={{ ...defaultServices, ...services }} />);
+  render(
+    <>
+      <App services={appServices} />
+      <FakeNotificationBanner push={push} services={appServices} />
+    </>,
+  );
   await advanceTime();
 
   async function relaunchApp(options = {}) {
@@ -37,7 +47,7 @@ export async function launchApp({
     screen.unmount();
     return launchApp({ api, language, window, services, ...options });
   }
-  return { api, relaunchApp };
+  return { api, push, relaunchApp };
 }
 
 export async function pressElement(element) {

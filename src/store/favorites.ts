@@ -1,0 +1,95 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { api, type Department, type DepartmentReference } from '@/services/api';
+import { departmentSchema, timestampSchema } from '@/services/api/responseSchemas';
+import { createPersistedReducer } from './persistence';
+import type { RootState } from './store';
+
+export const MAX_FAVORITE_COUNT = 50;
+
+const favoriteSchema = v.object({
+  departmentId: v.string(),
+  addedAt: timestampSchema,
+  notify: v.boolean(),
+  /** The server's latest record, which makes the favorite usable offline. */
+  department: departmentSchema,
+});
+
+export type Favorite = v.InferOutput<typeof favoriteSchema>;
+
+// An unreadable entry is dropped without affecting the others.
+const favoritesStateSchema = v.object({
+  entries: v.pipe(
+    v.array(v.fallback(v.nullable(favoriteSchema), null)),
+    v.transform((entries) => entries.filter((entry) => entry !== null)),
+  ),
+});
+
+type FavoritesState = v.InferOutput<typeof favoritesStateSchema>;
+
+const initialState: FavoritesState = { entries: [] };
+
+export function createFavorite(department: Department): Favorite {
+  const addedAt = new Date().toISOString();
+  return { departmentId: department.id, addedAt, notify: false, department };
+}
+
+function findFavorite({ entries }: FavoritesState, departmentId: string): Favorite | undefined {
+  return entries.find((favorite) => favorite.departmentId === departmentId);
+}
+
+function updateDepartments(state: FavoritesState, departments: DepartmentReference[]): void {
+  const departmentsById = new Map(departments.map((department) => [department.id, department]));
+  for (const favorite of state.entries) {
+    Object.assign(favorite.department, departmentsById.get(favorite.departmentId));
+  }
+}
+
+const { searchDepartments, getDepartmentIncidents, getStateIncidents } = api.endpoints;
+
+const favoritesSlice = createSlice({
+  name: 'favorites',
+  initialState,
+  reducers: {
+    /** Has no effect on an existing favorite or at `MAX_FAVORITE_COUNT`. */
+    addFavorite: (state, { payload: favorite }: PayloadAction<Favorite>) => {
+      if (state.entries.length >= MAX_FAVORITE_COUNT) return;
+      if (!findFavorite(state, favorite.departmentId)) state.entries.unshift(favorite);
+    },
+    removeFavorite: (state, { payload: departmentId }: PayloadAction<string>) => {
+      state.entries = state.entries.filter((favorite) => favorite.departmentId !== departmentId);
+    },
+    setNotify: (state, { payload }: PayloadAction<Pick<Favorite, 'departmentId' | 'notify'>>) => {
+      const favorite = findFavorite(state, payload.departmentId);
+      if (favorite) favorite.notify = payload.notify;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(searchDepartments.matchFulfilled, (state, { payload }) =>
+        updateDepartments(state, payload.departments),
+      )
+      .addMatcher(getDepartmentIncidents.matchFulfilled, (state, { payload }) =>
+        updateDepartments(state, [payload.department]),
+      )
+      .addMatcher(getStateIncidents.matchFulfilled, (state, { payload }) => {
+        const departments = payload.incidents.flatMap((incident) => incident.departments);
+        updateDepartments(state, departments);
+      }),
+});
+
+export const { addFavorite, removeFavorite, setNotify } = favoritesSlice.actions;
+
+export const favoritesReducer = createPersistedReducer(favoritesSlice.reducer, {
+  key: 'favorites',
+  schema: favoritesStateSchema,
+});
+
+/** The most recently added favorite is first. */
+export function selectFavorites(state: RootState): Favorite[] {
+  return state.favorites.entries;
+}
+
+export function selectFavorite(state: RootState, departmentId: string): Favorite | undefined {
+  return findFavorite(state.favorites, departmentId);
+}

@@ -1,0 +1,52 @@
+import type { PushAvailability, PushPermission } from '@/services/push/pushService';
+import { selectFavorite } from '../favorites';
+import type { RootState } from '../store';
+import { MASTER_SWITCH_ID } from './pushStatus';
+import { selectExpectedSubscription } from './subscription';
+
+export type UnavailableReason = 'browser' | 'unsupportedBuild' | 'unsupportedServer';
+
+export function selectUnavailableReason(
+  { pushServer: { providers } }: RootState,
+  availability: PushAvailability,
+): UnavailableReason | null {
+  if (availability.provider === null) return availability.reason;
+  return providers === null || providers.includes(availability.provider)
+    ? null
+    : 'unsupportedServer';
+}
+
+/** Android does not distinguish "never asked" from "refused once" or "revoked"; the app does. */
+export function selectPermission({ pushStatus, settings }: RootState): PushPermission | null {
+  const wasRequested = pushStatus.wasPermissionRefused || settings.notificationsEnabled;
+  return pushStatus.permission === 'undetermined' && wasRequested
+    ? 'denied'
+    : pushStatus.permission;
+}
+
+/**
+ * The user opted in, but nothing can be delivered. The subscription is kept, so that delivery
+ * resumes once the cause is removed, even if the app is not opened again.
+ */
+export function selectIsSuspended(state: RootState, availability: PushAvailability): boolean {
+  const isBlocked =
+    selectUnavailableReason(state, availability) !== null || selectPermission(state) === 'denied';
+  return state.settings.notificationsEnabled && isBlocked;
+}
+
+export function selectIsSwitchOn(
+  state: RootState,
+  availability: PushAvailability,
+  switchId: string,
+): boolean {
+  if (state.pushStatus.pendingSwitchIds.includes(switchId)) return true;
+  const { notificationsEnabled, pushToken } = state.settings;
+  if (!notificationsEnabled || pushToken === null) return false;
+  if (selectIsSuspended(state, availability)) return false;
+  return switchId === MASTER_SWITCH_ID || selectFavorite(state, switchId)?.notify === true;
+}
+
+export function selectSyncFailure(state: RootState): 'update' | 'deletion' | null {
+  if (state.pushStatus.syncFailureCount === 0) return null;
+  return selectExpectedSubscription(state) ? 'update' : 'deletion';
+}
