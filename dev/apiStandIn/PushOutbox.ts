@@ -24,13 +24,17 @@ function composeMessage(incident: Incident): Omit<PushMessage, 'id'> {
 /** Records the messages that the server would send. */
 export class PushOutbox {
   private readonly entries: { pushToken: string; message: PushMessage }[] = [];
+  private readonly firstMessageId = Date.now();
 
   /** Records one message for each token in `subscriptions` that follows the new `incident`. */
   recordMessages(incident: Incident, subscriptions: Record<string, string[]>): void {
     if (!isNotifiable(incident)) return;
     for (const [pushToken, departmentIds] of Object.entries(subscriptions)) {
       if (!departmentIds.some((id) => incident.departmentIds.includes(id))) continue;
-      const message = { id: this.entries.length + 1, ...composeMessage(incident) };
+      const message = {
+        id: this.firstMessageId + this.entries.length,
+        ...composeMessage(incident),
+      };
       this.entries.push({ pushToken, message });
     }
   }

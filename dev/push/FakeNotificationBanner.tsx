@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Services } from '@/services/services';
 import { DARK_PALETTE, SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE } from '@/theme';
 import type { FakePushService } from './FakePushService';
-import { getMessageKey, pollPushMessages } from './pollPushMessages';
+import { pollPushMessages } from './pollPushMessages';
 import type { PushMessage } from './pushMessage';
 
 const MAX_VISIBLE_COUNT = 3;
@@ -33,7 +33,7 @@ export function FakeNotificationBanner({ push, services }: FakeNotificationBanne
   return (
     <View role="alert" style={styles.stack}>
       {messages.slice(0, MAX_VISIBLE_COUNT).map((message) => (
-        <View key={getMessageKey(message)} style={styles.banner}>
+        <View key={message.id} style={styles.banner}>
           <Touchable
             testID="fake-notification"
             style={styles.content}

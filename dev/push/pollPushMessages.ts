@@ -4,12 +4,7 @@ import type { FakePushService } from './FakePushService';
 import { PUSH_MESSAGES_PATH, type PushMessage } from './pushMessage';
 
 const POLL_INTERVAL_MS = 1000;
-const DELIVERED_MESSAGES_KEY = 'dev:push-delivered';
-
-/** The id alone is not unique: it starts again when the dev server restarts. */
-export function getMessageKey({ id, incidentId }: PushMessage): string {
-  return `${id}:${incidentId}`;
-}
+const LAST_MESSAGE_ID_KEY = 'dev:push-last-message-id';
 
 async function fetchNewMessages(
   { apiUrl, fetch }: Services,
@@ -22,9 +17,11 @@ async function fetchNewMessages(
   });
   if (!response.ok) return [];
   const { messages }: { messages: PushMessage[] } = await response.json();
-  const deliveredKeys = (await AsyncStorage.getItem(DELIVERED_MESSAGES_KEY))?.split('\n') ?? [];
-  await AsyncStorage.setItem(DELIVERED_MESSAGES_KEY, messages.map(getMessageKey).join('\n'));
-  return messages.filter((message) => !deliveredKeys.includes(getMessageKey(message)));
+  const lastMessageId = Number(await AsyncStorage.getItem(LAST_MESSAGE_ID_KEY));
+  const newMessages = messages.filter(({ id }) => id > lastMessageId);
+  const newestMessage = newMessages.at(-1);
+  if (newestMessage) await AsyncStorage.setItem(LAST_MESSAGE_ID_KEY, String(newestMessage.id));
+  return newMessages;
 }
 
 /** Delivers each message for the registered token once, also across restarts. */

@@ -1,8 +1,74 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { FavoritesSection } from '@/components/department/FavoritesSection';
+import { SearchResults } from '@/components/department/SearchResults';
 import { Screen } from '@/components/navigation/Screen';
+import { SyncFailureNotice } from '@/components/notifications/SyncFailureNotice';
+import { AppText } from '@/components/ui/AppText';
+import { RefreshButton } from '@/components/ui/RefreshButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { MIN_QUERY_LENGTH } from '@/hooks/useDepartmentSearch';
+import { useFavoritesRefresh } from '@/hooks/useFavoritesRefresh';
+import { selectFavorites } from '@/store/favorites';
+import { useAppSelector } from '@/store/hooks';
+import { CENTERED_CONTENT, SPACING } from '@/theme';
 
 export function DepartmentsScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Departments')} />;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  const hasFavorites = useAppSelector((state) => selectFavorites(state).length > 0);
+  const { isRefreshing, startRefresh } = useFavoritesRefresh();
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim();
+  const isSearching = query !== '';
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.Departments')}
+      actions={
+        hasFavorites && <RefreshButton isRefreshing={isRefreshing} startRefresh={startRefresh} />
+      }
+    >
+      <View style={styles.searchField}>
+        <SearchField
+          value={searchText}
+          onChangeText={changeSearchText}
+          placeholder={t('departments.searchPlaceholder')}
+        />
+      </View>
+      <ScrollView
+        ref={scrollViewRef}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        // The browser treats every scroll event as a drag, including those caused by typing.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={styles.content}
+      >
+        {!isSearching && <SyncFailureNotice style={styles.notice} />}
+        <FavoritesSection isCollapsed={isSearching} />
+        {query.length >= MIN_QUERY_LENGTH && <SearchResults query={query} />}
+        {isSearching && query.length < MIN_QUERY_LENGTH && (
+          <AppText variant="small" color="secondaryText" style={styles.hint}>
+            {t('departments.queryTooShort', { minLength: MIN_QUERY_LENGTH })}
+          </AppText>
+        )}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  searchField: { ...CENTERED_CONTENT, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { ...CENTERED_CONTENT, paddingBottom: SPACING.xxl },
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
+  hint: { padding: SPACING.xl, textAlign: 'center' },
+});

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { api, type Department, type DepartmentReference } from '@/services/api';
 import { departmentSchema, timestampSchema } from '@/services/api/responseSchemas';
 import { createPersistedReducer } from './persistence';
-import type { RootState } from './store';
+import type { AppThunk, RootState } from './store';
 
 export const MAX_FAVORITE_COUNT = 50;
 
@@ -51,10 +51,8 @@ const favoritesSlice = createSlice({
   name: 'favorites',
   initialState,
   reducers: {
-    /** Has no effect on an existing favorite or at `MAX_FAVORITE_COUNT`. */
-    addFavorite: (state, { payload: favorite }: PayloadAction<Favorite>) => {
-      if (state.entries.length >= MAX_FAVORITE_COUNT) return;
-      if (!findFavorite(state, favorite.departmentId)) state.entries.unshift(favorite);
+    insertFavorite: (state, { payload: favorite }: PayloadAction<Favorite>) => {
+      state.entries.unshift(favorite);
     },
     removeFavorite: (state, { payload: departmentId }: PayloadAction<string>) => {
       state.entries = state.entries.filter((favorite) => favorite.departmentId !== departmentId);
@@ -78,7 +76,7 @@ const favoritesSlice = createSlice({
       }),
 });
 
-export const { addFavorite, removeFavorite, setNotify } = favoritesSlice.actions;
+export const { removeFavorite, setNotify } = favoritesSlice.actions;
 
 export const favoritesReducer = createPersistedReducer(favoritesSlice.reducer, {
   key: 'favorites',
@@ -92,4 +90,14 @@ export function selectFavorites(state: RootState): Favorite[] {
 
 export function selectFavorite(state: RootState, departmentId: string): Favorite | undefined {
   return findFavorite(state.favorites, departmentId);
+}
+
+/** Keeps an existing favorite unchanged. Returns false when `MAX_FAVORITE_COUNT` prevents it. */
+export function addFavorite(favorite: Favorite): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    if (selectFavorite(getState(), favorite.departmentId)) return true;
+    if (selectFavorites(getState()).length >= MAX_FAVORITE_COUNT) return false;
+    dispatch(favoritesSlice.actions.insertFavorite(favorite));
+    return true;
+  };
 }

@@ -9,16 +9,18 @@ import {
 import { api } from '@/services/api';
 import type { Services } from '@/services/services';
 import { favoritesReducer } from './favorites';
-import { pushServerReducer } from './notifications/pushServer';
 import { pushStatusReducer } from './notifications/pushStatus';
+import { sentTokensReducer } from './notifications/sentTokens';
+import { operatorReducer } from './operator';
 import { settingsReducer } from './settings';
 import { snapshotsReducer } from './snapshots';
 
 const rootReducer = combineReducers({
   api: api.reducer,
   favorites: favoritesReducer,
-  pushServer: pushServerReducer,
+  operator: operatorReducer,
   pushStatus: pushStatusReducer,
+  sentTokens: sentTokensReducer,
   settings: settingsReducer,
   snapshots: snapshotsReducer,
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSyncFailure } from '@/store/notifications/selectors';
 import { syncSubscription } from '@/store/notifications/subscription';
 import { WarningNotice } from './WarningNotice';
 
-export function SyncFailureNotice(): ReactNode {
+export function SyncFailureNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const syncFailure = useAppSelector(selectSyncFailure);
@@ -15,6 +16,7 @@ export function SyncFailureNotice(): ReactNode {
     <WarningNotice
       message={t(`notifications.syncFailure.${syncFailure}`)}
       actionLabel={t(isSyncing ? 'notifications.syncing' : 'notifications.retryNow')}
+      style={style}
       onAction={() => void dispatch(syncSubscription())}
     />
   );

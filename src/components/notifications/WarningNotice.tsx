@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,12 +11,18 @@ interface WarningNoticeProps {
   actionLabel: string;
   /** Null hides the action. */
   onAction: (() => void) | null;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function WarningNotice({ message, actionLabel, onAction }: WarningNoticeProps): ReactNode {
+export function WarningNotice({
+  message,
+  actionLabel,
+  onAction,
+  style,
+}: WarningNoticeProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="alert" aria-live="polite" style={styles.notice}>
+    <View role="alert" aria-live="polite" style={[styles.notice, style]}>
       <Icon icon={TriangleAlert} color="warning" />
       <View style={styles.content}>
         <AppText variant="small" color="warning">

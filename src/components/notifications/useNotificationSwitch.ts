@@ -18,7 +18,7 @@ interface NotificationSwitch {
 
 export function useUnavailableReason(): UnavailableReason | null {
   const { availability } = useServices().push;
-  // The store keeps the server's providers from this response, so that they are known offline.
+  // Refreshes the stored configuration, from which the selector reads the server's providers.
   api.useGetConfigQuery(undefined, { skip: availability.provider === null });
   return useAppSelector((state) => selectUnavailableReason(state, availability));
 }

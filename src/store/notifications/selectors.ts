@@ -2,18 +2,17 @@ import type { PushAvailability, PushPermission } from '@/services/push/pushServi
 import { selectFavorite } from '../favorites';
 import type { RootState } from '../store';
 import { MASTER_SWITCH_ID } from './pushStatus';
-import { selectExpectedSubscription } from './subscription';
+import { selectExpectedSubscription, selectNotifyDepartmentIds } from './subscription';
 
 export type UnavailableReason = 'browser' | 'unsupportedBuild' | 'unsupportedServer';
 
 export function selectUnavailableReason(
-  { pushServer: { providers } }: RootState,
+  { operator: { config } }: RootState,
   availability: PushAvailability,
 ): UnavailableReason | null {
   if (availability.provider === null) return availability.reason;
-  return providers === null || providers.includes(availability.provider)
-    ? null
-    : 'unsupportedServer';
+  const lacksCredentials = config !== null && !config.pushProviders.includes(availability.provider);
+  return lacksCredentials ? 'unsupportedServer' : null;
 }
 
 /** Android does not distinguish "never asked" from "refused once" or "revoked"; the app does. */
@@ -44,6 +43,12 @@ export function selectIsSwitchOn(
   if (!notificationsEnabled || pushToken === null) return false;
   if (selectIsSuspended(state, availability)) return false;
   return switchId === MASTER_SWITCH_ID || selectFavorite(state, switchId)?.notify === true;
+}
+
+/** A department's switch also turns on the master switch, which resumes this many others. */
+export function selectResumedDepartmentCount(state: RootState, departmentId: string): number {
+  if (state.settings.notificationsEnabled) return 0;
+  return selectNotifyDepartmentIds(state).filter((id) => id !== departmentId).length;
 }
 
 export function selectSyncFailure(state: RootState): 'update' | 'deletion' | null {

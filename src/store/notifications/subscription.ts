@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { api, type Subscription } from '@/services/api';
 import { selectFavorites } from '../favorites';
 import type { AppThunk, RootState } from '../store';
-import { addSentToken, removeSentToken } from './pushServer';
+import { addSentToken, removeSentToken } from './sentTokens';
 import { endSync, startSync } from './pushStatus';
 
 const { putSubscription, deleteSubscription } = api.endpoints;
@@ -37,7 +37,7 @@ function sendSubscription(subscription: Subscription | null): AppThunk<Promise<v
       dispatch(addSentToken(subscription.pushToken));
       await dispatch(putSubscription.initiate({ subscription }, UNTRACKED)).unwrap();
     }
-    for (const pushToken of getState().pushServer.sentTokens) {
+    for (const pushToken of getState().sentTokens.pushTokens) {
       if (pushToken === subscription?.pushToken) continue;
       const subscriptionKey = { pushToken };
       await dispatch(deleteSubscription.initiate({ subscriptionKey }, UNTRACKED)).unwrap();
@@ -54,7 +54,7 @@ export function syncSubscription(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (getState().pushStatus.isSyncing) return;
     const subscription = selectExpectedSubscription(getState());
-    if (!subscription && getState().pushServer.sentTokens.length === 0) return;
+    if (!subscription && getState().sentTokens.pushTokens.length === 0) return;
 
     dispatch(startSync());
     try {

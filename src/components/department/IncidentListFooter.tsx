@@ -1,0 +1,46 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Unplug from 'lucide-react-native/icons/unplug';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { LoadError } from '@/components/ui/LoadError';
+import { STATES } from '@/constants/states';
+import type { DepartmentResult } from '@/hooks/useDepartment';
+import type { StateFeed } from '@/hooks/useStateFeed';
+import { SPACING } from '@/theme';
+
+interface IncidentListFooterProps {
+  result: DepartmentResult;
+  feed: StateFeed;
+}
+
+/** Explains why a department's list is empty, or why it may be incomplete. */
+export function IncidentListFooter({ result, feed }: IncidentListFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { incidents, hasRequestFailed, refresh } = result;
+
+  if (!incidents) {
+    if (!hasRequestFailed) return <ListSkeleton />;
+    if (feed.incidents.length === 0) return <LoadError onRetry={refresh} />;
+    const action = { label: t('common.retry'), onPress: () => void refresh() };
+    return <EmptyState icon={WifiOff} message={t('departments.incompleteList')} action={action} />;
+  }
+  if (incidents.length > 0) {
+    return (
+      <AppText variant="caption" color="secondaryText" style={styles.sourceNote}>
+        {t('departments.sourceNote', { source: STATES[feed.stateCode].sourceName })}
+      </AppText>
+    );
+  }
+  if (feed.status === 'notConnected') {
+    const state = t(`common.statesAsObject.${feed.stateCode}`);
+    return <EmptyState icon={Unplug} message={t('feed.notConnected', { state })} />;
+  }
+  return <EmptyState icon={CalendarOff} message={t('departments.noIncidents')} />;
+}
+
+const styles = StyleSheet.create({ sourceNote: { padding: SPACING.lg } });
