@@ -19,7 +19,7 @@ module.exports = {
       '<rootDir>/test/support/setup.ts',
     ],
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@reduxjs|immer|react-redux|supercluster|kdbush))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@reduxjs|immer|react-redux))',
       '/node_modules/@react-native/babel-preset/',
     ],
   })),
