@@ -5,6 +5,7 @@ import { App } from '@/App';
 import { getPublicUrl } from '@/services/publicUrl';
 import { createPushService } from '@/services/push/createPushService';
 import type { Services } from '@/services/services';
+import { registerServiceWorker } from '@/services/serviceWorker';
 
 const publicUrl = getPublicUrl();
 
@@ -17,3 +18,4 @@ const services: Services = {
 };
 
 registerRootComponent(() => createElement(App, { services }));
+registerServiceWorker();
