@@ -2,4 +2,10 @@
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 
-module.exports = getConfig(path.dirname(__dirname), { isPublicConfig: true }).exp;
+// The other fields name files relative to the root, and only native builds use them.
+const { name, slug, version, scheme, orientation, userInterfaceStyle, web, extra } = getConfig(
+  path.dirname(__dirname),
+  { isPublicConfig: true, skipPlugins: true },
+).exp;
+
+module.exports = { name, slug, version, scheme, orientation, userInterfaceStyle, web, extra };

@@ -1,13 +1,15 @@
+// On a phone, this defines `location` as the bundler's URL, in Expo Go and in a debug build alike.
+import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 import { App } from '@/App';
 import type { Services } from '@/services/services';
 import { FakeNotificationBanner } from './push/FakeNotificationBanner';
 import { FakePushService } from './push/FakePushService';
+import { SampleDataLabel } from './SampleDataLabel';
 
-const hostUri = Constants.expoConfig?.hostUri;
-const publicUrl = hostUri ? `http://${hostUri}` : window.location.origin;
+// The API runs on the bundler's host, which this device has just reached.
+const publicUrl = location.origin;
 const apiUrl = new URL(publicUrl);
 apiUrl.port = process.env.EXPO_PUBLIC_API_PORT ?? apiUrl.port;
 
@@ -24,6 +26,7 @@ const services: Services = {
 registerRootComponent(() => (
   <>
     <App services={services} />
+    {process.env.EXPO_PUBLIC_HAS_LIVE_DATA !== 'true' && <SampleDataLabel />}
     <FakeNotificationBanner push={push} services={services} />
   </>
 ));
