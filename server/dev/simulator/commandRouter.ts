@@ -1,5 +1,6 @@
 import express, { type Response, type Router } from 'express';
 import { z } from 'zod';
+import { parseInput } from '../../src/http/parseInput.js';
 import { ProblemError } from '../../src/http/problem.js';
 import { previewFeed } from '../../src/ingest/previewFeed.js';
 import { stateCodeParameterSchema } from '../../src/states/schemas.js';
@@ -15,9 +16,7 @@ const failSchema = scopeSchema.extend({ mode: z.enum(FAILURE_MODES).default('sta
 const delaySchema = scopeSchema.extend({ delayMs: z.coerce.number().min(0).max(600_000) });
 
 function parseCommand<Command>(schema: z.ZodType<Command>, body: unknown): Command {
-  const result = schema.safeParse(body ?? {});
-  if (!result.success) throw new ProblemError(400, z.prettifyError(result.error));
-  return result.data;
+  return parseInput(schema, body ?? {}, 400);
 }
 
 export function createCommandRouter(sources: SimulatedSources): Router {
