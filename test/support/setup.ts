@@ -8,10 +8,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
 jest.mock('@react-native-community/datetimepicker', () =>
   jest.requireActual('./mocks/dateTimePicker'),
 );
@@ -19,6 +16,7 @@ jest.mock('react-native-maps', () => jest.requireActual('./mocks/reactNativeMaps
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-linking', () => ({ getInitialURL: jest.fn() }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: 'NavigationBar' }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));

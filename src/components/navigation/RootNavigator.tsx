@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationController } from '@/components/notifications/NotificationController';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { DepartmentScreen } from '@/screens/DepartmentScreen';
 import { ImprintScreen } from '@/screens/ImprintScreen';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Imprint" component={ImprintScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
+      <NotificationController />
     </NavigationContainer>
   );
 }
