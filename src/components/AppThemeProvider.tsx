@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
@@ -9,10 +8,5 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   const themeSetting = useAppSelector((state) => state.settings.theme);
   const systemScheme = useColorScheme();
   const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';
-  return (
-    <ThemeProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      {children}
-    </ThemeProvider>
-  );
+  return <ThemeProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>{children}</ThemeProvider>;
 }

@@ -1,0 +1,13 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { SPACING } from '@/theme';
+import { Columns } from './Columns';
+
+/** Columns of sections in a wide layout, otherwise one below the other. */
+export function PageColumns({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Columns isStacked={!useIsWideLayout()} gap={SPACING.xl}>
+      {children}
+    </Columns>
+  );
+}
