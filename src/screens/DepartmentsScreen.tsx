@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { FavoritesSection } from '@/components/department/FavoritesSection';
 import { SearchResults } from '@/components/department/SearchResults';
+import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { Screen } from '@/components/navigation/Screen';
 import { SyncFailureNotice } from '@/components/notifications/SyncFailureNotice';
 import { AppText } from '@/components/ui/AppText';
@@ -53,6 +54,7 @@ export function DepartmentsScreen(): ReactNode {
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={styles.content}
       >
+        {!isSearching && <LinkIntroduction style={styles.notice} />}
         {!isSearching && <SyncFailureNotice style={styles.notice} />}
         <FavoritesSection isCollapsed={isSearching} />
         {query.length >= MIN_QUERY_LENGTH && <SearchResults query={query} />}

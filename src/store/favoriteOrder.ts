@@ -3,22 +3,25 @@ import type { Department } from '@/services/api';
 import { selectFavorites } from './favorites';
 import type { RootState } from './store';
 
-/** Favorites with a reported incident other than a drill come first; ties are ordered by name. */
+function getActivityRank(snapshots: RootState['snapshots'], { id, stateCode }: Department): number {
+  const stateIncidents = snapshots[stateCode].snapshot?.incidents ?? [];
+  const incidents = stateIncidents.filter(({ departmentIds }) => departmentIds.includes(id));
+  if (incidents.some(({ isDrill }) => !isDrill)) return 0;
+  return incidents.length > 0 ? 1 : 2;
+}
+
+/** Favorites with a reported incident, then those with a drill, then the rest; each by name. */
 export const selectSortedFavoriteDepartments = createSelector(
   [selectFavorites, (state: RootState) => state.snapshots],
   (favorites, snapshots): Department[] => {
-    const activeDepartmentIds = new Set(
-      Object.values(snapshots)
-        .flatMap(({ snapshot }) => snapshot?.incidents ?? [])
-        .flatMap(({ isDrill, departmentIds }) => (isDrill ? [] : departmentIds)),
-    );
-    const getRank = ({ id }: Department): number => (activeDepartmentIds.has(id) ? 0 : 1);
     const collator = new Intl.Collator('de');
     return favorites
-      .map(({ department }) => department)
+      .map(({ department }) => ({ department, rank: getActivityRank(snapshots, department) }))
       .sort(
         (first, second) =>
-          getRank(first) - getRank(second) || collator.compare(first.name, second.name),
-      );
+          first.rank - second.rank ||
+          collator.compare(first.department.name, second.department.name),
+      )
+      .map(({ department }) => department);
   },
 );

@@ -36,18 +36,20 @@ export function DepartmentIncidentList({
   const feed = useDepartmentFeed(department);
   const status = combineFeedStatus(feed.status, result.hasRequestFailed);
   const activeTag = status === 'current' ? 'current' : 'stale';
+  const incidents = result.incidents ?? feed.incidents;
+  const hasData = result.incidents !== undefined || incidents.length > 0;
   const count = result.incidents?.length;
 
   return (
     <FlatList
-      data={result.incidents ?? feed.incidents}
+      data={incidents}
       renderItem={({ item }) => (
         <IncidentRow incident={item} today={today} activeTag={activeTag} onPress={openIncident} />
       )}
       ListHeaderComponent={
         <>
           {header}
-          {status !== 'current' && (
+          {hasData && status !== 'current' && (
             <FeedBanner status={status} lastOkAt={feed.lastOkAt} style={styles.banner} />
           )}
           <ListGroupHeader

@@ -47,7 +47,6 @@ const useStyles = createThemedStyles((palette) => ({
   link: {
     flex: 1,
     alignSelf: 'stretch',
-    justifyContent: 'center',
     gap: 2,
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.md,

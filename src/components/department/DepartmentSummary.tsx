@@ -1,25 +1,27 @@
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Department } from '@/services/api';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { formatDepartmentLocation } from './departmentLabels';
 import { DepartmentSwitches } from './DepartmentSwitches';
 
+/** In a narrower window, the decorative badge would force long names to break inside words. */
+const MIN_WIDTH_WITH_BADGE = 360;
+
 export function DepartmentSummary({ department }: { department: Department }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.summary}>
       <LinkIntroduction />
       <View style={styles.header}>
-        {!hasLargeText && (
+        {width >= MIN_WIDTH_WITH_BADGE * fontScale && (
           <View style={styles.badge}>
             <Icon icon={Warehouse} size={30} color="accent" />
           </View>

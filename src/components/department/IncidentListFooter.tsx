@@ -40,7 +40,9 @@ export function IncidentListFooter({ result, feed }: IncidentListFooterProps): R
     const state = t(`common.statesAsObject.${feed.stateCode}`);
     return <EmptyState icon={Unplug} message={t('feed.notConnected', { state })} />;
   }
-  return <EmptyState icon={CalendarOff} message={t('departments.noIncidents')} />;
+  const hasNeverHadData = feed.status === 'sourceDown' && feed.lastOkAt === null;
+  const message = t(hasNeverHadData ? 'feed.noCurrentData' : 'departments.noIncidents');
+  return <EmptyState icon={CalendarOff} message={message} />;
 }
 
 const styles = StyleSheet.create({ sourceNote: { padding: SPACING.lg } });

@@ -32,7 +32,8 @@ export function CardSwitch({
         onPress={() => onChange(!isOn)}
       />
       <Switch
-        aria-label={rowProps.label}
+        // Unlike `View`, `Switch` does not convert `aria-label` for the native control.
+        accessibilityLabel={rowProps.label}
         value={isOn}
         disabled={isDisabled}
         style={styles.switch}

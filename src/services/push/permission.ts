@@ -30,10 +30,10 @@ async function isChannelBlocked(): Promise<boolean> {
 
 export async function getPermission(): Promise<PushPermission> {
   // On Android, the `granted` field ignores the app's notification switch; `status` includes it.
-  const { status, canAskAgain } = await getPermissionsAsync();
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
   if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
   // Android 13 reports the status `denied` even before the first prompt.
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 export async function requestPermission(): Promise<PushPermission> {
