@@ -1,0 +1,148 @@
+import type { TFunction } from 'i18next';
+import type { StateCode } from '@/services/api';
+import { getDistrictColors, type AreaColors, type MapPalette } from '@/theme/mapColors';
+import { isCoveredState, listOtherStates, TOWNS, type Town } from './geography';
+import type { LabelOption, LabelRequest } from './labelLayout';
+import { abbreviateName, listLineBreaks } from './labelText';
+import type { DistrictSummary, MapContent } from './mapContent';
+import type { MapMarker } from './markers';
+import { UNITS_PER_KILOMETER } from './projection';
+
+// In map units per pixel: towns appear below the first, and names grow below the first two.
+const DETAIL_RESOLUTION = 2.6;
+const MEDIUM_RESOLUTION = 5;
+/** Above it, a name beside its marker would lie too far from its district. */
+const MAX_RESOLUTION_BESIDE_MARKER = 9;
+
+// In pixels.
+const DOT_GAP = 5;
+const MARKER_GAP = 15;
+
+/** How far a name may extend beyond its area. The smaller tolerances are tried first. */
+const OVERFLOW_TOLERANCES = [0, 5, 11].map((kilometers) => kilometers * UNITS_PER_KILOMETER);
+
+const COUNT_SEPARATOR = '\u00a0·\u00a0';
+
+function getDistrictFontSize(resolution: number): number {
+  if (resolution < DETAIL_RESOLUTION) return 13;
+  return resolution < MEDIUM_RESOLUTION ? 12 : 9.5;
+}
+
+/**
+ * The name inside the district, with the count unless the district's cluster shows it. Failing
+ * that, the same beside a marker of the district; failing that, the count alone.
+ */
+function listDistrictOptions(
+  { district, incidents }: DistrictSummary,
+  markers: MapMarker[],
+  resolution: number,
+): LabelOption[] {
+  const { anchors } = district;
+  const ownMarkers = markers.filter((marker) =>
+    marker.incidents.every(({ districtId }) => districtId === district.id),
+  );
+  const besideMarker = { anchors: ownMarkers.map(({ point }) => point), gap: MARKER_GAP };
+  const hasDistrictCluster =
+    incidents.length > 1 &&
+    ownMarkers.some((marker) => marker.incidents.length === incidents.length);
+  const count = hasDistrictCluster || incidents.length === 0 ? null : String(incidents.length);
+
+  const fontSize = getDistrictFontSize(resolution);
+  const isBold = incidents.length > 0 || resolution < DETAIL_RESOLUTION;
+  const name = abbreviateName(district.name) + (count === null ? '' : COUNT_SEPARATOR + count);
+  const texts = listLineBreaks(name).map((lines) => ({ lines, fontSize, isBold }));
+
+  const optionsInside = OVERFLOW_TOLERANCES.flatMap((tolerance) =>
+    texts.map((text) => ({ text, anchors, container: { shape: district, tolerance } })),
+  );
+
+  if (hasDistrictCluster) {
+    const optionsInsideBeside = optionsInside.map((option) => ({ ...option, ...besideMarker }));
+    return [...optionsInsideBeside, ...optionsInside];
+  }
+  if (count === null) return optionsInside;
+  const optionsBeside =
+    resolution < MAX_RESOLUTION_BESIDE_MARKER
+      ? texts.map((text) => ({ text, ...besideMarker }))
+      : [];
+  const countOption = { text: { lines: [count], fontSize: fontSize + 2, isBold }, anchors };
+  return [...optionsInside, ...optionsBeside, countOption];
+}
+
+/** Districts with incidents come first, so that they get the free positions. */
+function listDistrictLabels(
+  { districts, status }: MapContent,
+  markers: MapMarker[],
+  resolution: number,
+  palette: MapPalette,
+): LabelRequest[] {
+  return [
+    ...districts.filter(({ incidents }) => incidents.length > 0),
+    ...districts.filter(({ incidents }) => incidents.length === 0),
+  ].map((summary) => {
+    const { fill, label } = getDistrictColors(palette, summary.level, status);
+    const options = listDistrictOptions(summary, markers, resolution);
+    return { id: summary.district.id, color: label, haloColor: fill, options };
+  });
+}
+
+export function listStateLabels(
+  t: TFunction,
+  stateCode: StateCode,
+  palette: MapPalette,
+): LabelRequest[] {
+  return listOtherStates(stateCode).map((shape) => {
+    const name = t(`common.states.${shape.code}`).toUpperCase();
+    const variants = isCoveredState(shape.code)
+      ? listLineBreaks(name)
+      : [[name, t('map.notCovered')], [name]];
+    return {
+      id: shape.code,
+      color: palette.otherState.label,
+      haloColor: palette.otherState.fill,
+      options: OVERFLOW_TOLERANCES.flatMap((tolerance) =>
+        variants.map((lines) => ({
+          text: { lines, fontSize: 9.5, isBold: false },
+          anchors: shape.anchors,
+          container: { shape, tolerance },
+        })),
+      ),
+    };
+  });
+}
+
+/** Leaves out a town for which `getColors` returns undefined. */
+export function listTownLabels(getColors: (town: Town) => AreaColors | undefined): LabelRequest[] {
+  return TOWNS.flatMap((town) => {
+    const { name, districtId, point } = town;
+    const colors = getColors(town);
+    if (!colors) return [];
+    const text = { lines: [name], fontSize: 10.5, isBold: false };
+    return {
+      id: `${districtId} ${name}`,
+      color: colors.label,
+      haloColor: colors.fill,
+      hasDot: true,
+      options: [DOT_GAP, MARKER_GAP].map((gap) => ({ text, anchors: [point], gap })),
+    };
+  });
+}
+
+/** The outline map's labels in order of priority. */
+export function listMapLabels(
+  t: TFunction,
+  content: MapContent,
+  markers: MapMarker[],
+  resolution: number,
+  palette: MapPalette,
+): LabelRequest[] {
+  const townLabels = listTownLabels(({ districtId }) => {
+    const summary = content.districts.find(({ district }) => district.id === districtId);
+    return summary && getDistrictColors(palette, summary.level, content.status);
+  });
+  return [
+    ...listDistrictLabels(content, markers, resolution, palette),
+    ...listStateLabels(t, content.stateCode, palette),
+    ...(resolution < DETAIL_RESOLUTION ? townLabels : []),
+  ];
+}
