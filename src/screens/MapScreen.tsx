@@ -1,8 +1,70 @@
-import type { ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/navigation/Screen';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DisclaimerFooter } from '@/components/independence/DisclaimerFooter';
+import { PanelLayout } from '@/components/map/PanelLayout';
+import { SheetLayout } from '@/components/map/SheetLayout';
+import type { TabParamList } from '@/components/navigation/routes';
+import { StateActivityChips } from '@/components/state/StateActivityChips';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useListFilter } from '@/hooks/useListFilter';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
+import { useMapFeed } from '@/hooks/useMapFeed';
+import { usePageTitle } from '@/hooks/usePageTitle';
+import type { StateCode } from '@/services/api';
+import { useAppDispatch } from '@/store/hooks';
+import { updateSettings } from '@/store/settings';
+import { createThemedStyles, SPACING } from '@/theme';
 
-export function MapScreen(): ReactNode {
+/** Width over height from which a sheet would leave the map no room, as on a phone held sideways. */
+const MIN_PANEL_ASPECT_RATIO = 1.6;
+
+export function MapScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Map'>): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Map')} />;
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const hasPanel = useIsWideLayout() || width / height >= MIN_PANEL_ASPECT_RATIO;
+  const { stateCode } = route.params;
+  const feed = useMapFeed(stateCode);
+  const list = useListFilter(stateCode, feed.incidents);
+  const manualRefresh = useManualRefresh(feed.refresh);
+
+  usePageTitle(t(`common.states.${stateCode}`));
+  useEffect(() => {
+    dispatch(updateSettings({ lastStateCode: stateCode }));
+  }, [dispatch, stateCode]);
+
+  function selectState(selectedStateCode: StateCode): void {
+    list.setFilter(null);
+    navigation.setParams({ stateCode: selectedStateCode });
+  }
+
+  const Layout = hasPanel ? PanelLayout : SheetLayout;
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={styles.chips}>
+        <StateActivityChips feed={feed} onSelect={selectState} />
+      </View>
+      <Layout feed={feed} list={list} manualRefresh={manualRefresh} />
+      <DisclaimerFooter />
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles((palette) => ({
+  screen: { flex: 1 },
+  chips: { paddingVertical: SPACING.xs, borderBottomWidth: 1, borderBottomColor: palette.divider },
+}));

@@ -4,19 +4,27 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { STATE_CODES } from '@/constants/states';
+import type { StateActivity } from '@/hooks/useStateActivities';
 import type { StateCode } from '@/services/api';
 import { playSelectionHaptic } from '@/services/haptics';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+import { ActivityBadge, formatActivity } from './ActivityBadge';
 
 /** Keeps part of the preceding chip visible, which shows that the row scrolls. */
 const SELECTED_CHIP_INSET = 56;
 
 interface StateChipsProps {
   selectedStateCode: StateCode;
+  /** Adds each state's count, or the reason why there is none, to its chip. */
+  getActivity?: (stateCode: StateCode) => StateActivity;
   onSelect: (stateCode: StateCode) => void;
 }
 
-export function StateChips({ selectedStateCode, onSelect }: StateChipsProps): ReactNode {
+export function StateChips({
+  selectedStateCode,
+  getActivity,
+  onSelect,
+}: StateChipsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -33,11 +41,14 @@ export function StateChips({ selectedStateCode, onSelect }: StateChipsProps): Re
         <View role="tablist" aria-label={t('common.stateSelector')} style={styles.row}>
           {STATE_CODES.map((stateCode) => {
             const isSelected = stateCode === selectedStateCode;
+            const name = t(`common.states.${stateCode}`);
+            const activity = getActivity?.(stateCode);
             return (
               <Touchable
                 key={stateCode}
                 role="tab"
                 aria-selected={isSelected}
+                aria-label={activity ? `${name}, ${formatActivity(t, activity)}` : name}
                 style={styles.touchTarget}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setChipOffsets((offsets) => ({ ...offsets, [stateCode]: layout.x }))
@@ -48,9 +59,14 @@ export function StateChips({ selectedStateCode, onSelect }: StateChipsProps): Re
                 }}
               >
                 <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                  <AppText variant="label" color={isSelected ? 'background' : 'text'}>
-                    {t(`common.states.${stateCode}`)}
+                  <AppText
+                    variant="label"
+                    color={isSelected ? 'background' : 'text'}
+                    style={styles.label}
+                  >
+                    {name}
                   </AppText>
+                  {activity && <ActivityBadge {...activity} />}
                 </View>
               </Touchable>
             );
@@ -62,17 +78,21 @@ export function StateChips({ selectedStateCode, onSelect }: StateChipsProps): Re
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.lg },
   touchTarget: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
   chip: {
-    paddingHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.card,
   },
+  label: { fontSize: 13 },
   selectedChip: { backgroundColor: palette.text },
 }));

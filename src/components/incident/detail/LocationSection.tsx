@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IncidentMiniMap } from '@/components/map/IncidentMiniMap';
 import { Card } from '@/components/ui/Card';
 import { CardField } from '@/components/ui/CardField';
 import { Section } from '@/components/ui/Section';
@@ -10,6 +11,7 @@ export function LocationSection({ incident }: { incident: Incident }): ReactNode
   const { t } = useTranslation();
   return (
     <Section title={t('detail.location')}>
+      <IncidentMiniMap incident={incident} />
       <Card>
         {incident.locationText !== null && (
           <CardField label={t('detail.locationText')} value={incident.locationText} />

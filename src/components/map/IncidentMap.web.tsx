@@ -1,0 +1,2 @@
+// react-native-maps has no browser support.
+export { OutlineMap as IncidentMap } from './outline/OutlineMap';

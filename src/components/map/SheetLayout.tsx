@@ -1,0 +1,94 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type FocusEvent } from 'react-native';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { SHEET_INDEX, useSheetHeights } from '@/hooks/useSheetHeights';
+import { SPACING } from '@/theme';
+import { DeferredMap } from './DeferredMap';
+import { isKeyboardFocus } from './desktopInput';
+import { ActiveIncidentList } from './list/ActiveIncidentList';
+import { DEFAULT_HANDLE_HEIGHT, SheetHandle, SheetHandleContext } from './list/SheetHandle';
+import { SheetBackdrop, SheetBackground } from './list/sheetSurfaces';
+import type { MapScreenModel } from './mapScreenModel';
+import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
+
+/** The list in a sheet over the map. */
+export function SheetLayout(model: MapScreenModel): ReactNode {
+  const { feed, list, manualRefresh } = model;
+  const sheetRef = useRef<BottomSheet>(null);
+  const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.resting);
+  const [statusBarSize, measureStatusBar] = useLayoutSize();
+  const [handleSize, measureHandle] = useLayoutSize();
+  const { collapsed, resting } = useSheetHeights(feed, handleSize?.height ?? DEFAULT_HANDLE_HEIGHT);
+  const snapPoints = useMemo(() => [collapsed, resting, '100%'], [collapsed, resting]);
+  const topInset = statusBarSize?.height ?? MIN_STATUS_BAR_HEIGHT;
+  const isCollapsed = sheetIndex === SHEET_INDEX.collapsed;
+  const isExpanded = sheetIndex === SHEET_INDEX.expanded;
+
+  function moveSheet(position: keyof typeof SHEET_INDEX): void {
+    sheetRef.current?.snapToIndex(SHEET_INDEX[position]);
+  }
+
+  const revealList = useEffectEvent(() => {
+    if (isCollapsed) moveSheet('resting');
+  });
+  useEffect(() => {
+    if (list.filter) revealList();
+  }, [list.filter]);
+
+  // Whatever the keyboard focuses must be in view.
+  function handleMapFocus(event: FocusEvent): void {
+    if (isExpanded && isKeyboardFocus(event)) moveSheet('resting');
+  }
+  function handleListFocus(event: FocusEvent): void {
+    if (isKeyboardFocus(event)) moveSheet('expanded');
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
+      <DeferredMap
+        feed={feed}
+        list={list}
+        topInset={topInset}
+        bottomInset={isCollapsed ? collapsed : resting}
+        accessibilityElementsHidden={isExpanded}
+        importantForAccessibility={isExpanded ? 'no-hide-descendants' : 'auto'}
+        onFocus={handleMapFocus}
+      />
+      <SheetHandleContext
+        value={{
+          feed,
+          list,
+          isExpanded,
+          onToggle: () => moveSheet(isExpanded ? 'resting' : 'expanded'),
+          onLayout: measureHandle,
+        }}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          index={SHEET_INDEX.resting}
+          snapPoints={snapPoints}
+          topInset={topInset + SPACING.xs}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          // By default the content is one accessibility element, which hides the rows.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+          backdropComponent={SheetBackdrop}
+          onAnimate={(_fromIndex, toIndex) => setSheetIndex(toIndex)}
+          onChange={(index) => setSheetIndex(index)}
+        >
+          <View style={styles.fill} onFocus={handleListFocus}>
+            <ActiveIncidentList {...model} isInSheet />
+          </View>
+        </BottomSheet>
+      </SheetHandleContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,73 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { createContext, useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useStationaryPress } from '@/hooks/useStationaryPress';
+import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+import { ClearFilterButton, ListSummary, type ListSummaryProps } from './ListSummary';
+
+export const DEFAULT_HANDLE_HEIGHT = 60;
+
+interface SheetHandleProps extends ListSummaryProps, Pick<ViewProps, 'onLayout'> {
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+/** The sheet takes its handle as a component type, so the handle's props arrive as context. */
+export const SheetHandleContext = createContext<SheetHandleProps | null>(null);
+
+/** The draggable top of the sheet. As a button, it moves the sheet without a drag. */
+export function SheetHandle(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const props = useContext(SheetHandleContext);
+  if (!props) throw new Error('SheetHandle requires a SheetHandleContext provider');
+  const { feed, list, isExpanded, onToggle, onLayout } = props;
+  const pressProps = useStationaryPress(onToggle);
+  return (
+    <View style={styles.handle} onLayout={onLayout}>
+      <View style={styles.grabber} />
+      <Touchable
+        testID="sheet-handle"
+        aria-expanded={isExpanded}
+        accessibilityHint={t(isExpanded ? 'map.list.collapse' : 'map.list.expand')}
+        style={styles.toggle}
+        {...pressProps}
+      >
+        <ListSummary feed={feed} list={list} />
+        {!list.filter && <Icon icon={isExpanded ? ChevronDown : ChevronUp} />}
+      </Touchable>
+      <ClearFilterButton list={list} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  handle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  grabber: {
+    position: 'absolute',
+    top: 5,
+    width: 36,
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.outline,
+  },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 13,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingBottom: SPACING.sm,
+  },
+}));

@@ -1,0 +1,106 @@
+import { Fragment, memo, type ReactNode } from 'react';
+import Svg from 'react-native-svg';
+import { useMapPalette } from '@/hooks/useMapPalette';
+import { getDistrictColors } from '@/theme/mapColors';
+import type { Camera } from '@/utils/map/camera';
+import { isCoveredState, listOtherStates, STATE_SHAPES } from '@/utils/map/geography';
+import type { Size } from '@/utils/map/geometry';
+import type { MapContent } from '@/utils/map/mapContent';
+import { getDrawingBounds } from '@/utils/map/overscan';
+import { formatViewBox } from '@/utils/map/svgPaths';
+import { Hatching } from './Hatching';
+import { ShapePath } from './ShapePath';
+
+const SELECTION_STROKE_WIDTH = 2.5;
+
+interface MapShapesProps extends Size {
+  content: MapContent;
+  camera: Camera;
+  selectedDistrictId: string | null;
+}
+
+/** States and districts as one SVG, centered on `camera`. */
+export const MapShapes = memo(function MapShapes({
+  content: { stateCode, status, districts },
+  camera,
+  selectedDistrictId,
+  ...size
+}: MapShapesProps): ReactNode {
+  const palette = useMapPalette();
+  const { otherState } = palette;
+  const { resolution } = camera;
+  const drawingBounds = getDrawingBounds(camera, size);
+  const drawing = { drawingBounds, resolution };
+  const { hatch } = getDistrictColors(palette, 'unknown', status);
+  const selected = districts.find(({ district }) => district.id === selectedDistrictId);
+  const coloredDistricts = districts
+    .map(({ district, level }) => ({ district, ...getDistrictColors(palette, level, status) }))
+    // An outline must be drawn over the gap around its neighbors.
+    .sort((first, second) => Number('outline' in first) - Number('outline' in second));
+
+  return (
+    <Svg
+      {...size}
+      viewBox={formatViewBox(drawingBounds)}
+      strokeWidth={resolution}
+      strokeLinejoin="round"
+    >
+      {listOtherStates(stateCode).map((shape) => (
+        <Fragment key={shape.code}>
+          <ShapePath
+            testID={`state-${shape.code}`}
+            shape={shape}
+            fill={otherState.fill}
+            stroke={otherState.outline}
+          />
+          {!isCoveredState(shape.code) && (
+            <Hatching
+              testID={`hatching-${shape.code}`}
+              shape={shape}
+              hatch={{ color: otherState.hatchColor, pattern: 'diagonal' }}
+              {...drawing}
+            />
+          )}
+        </Fragment>
+      ))}
+      {coloredDistricts.map(({ district, fill, outline }) => (
+        <ShapePath
+          key={district.id}
+          testID={`district-${district.id}`}
+          shape={district}
+          fill={fill}
+          stroke={outline ?? palette.districtGap}
+        />
+      ))}
+      {districts
+        .filter(({ level }) => level === 'omitted')
+        .map(({ district }) => (
+          <Hatching
+            key={district.id}
+            testID={`hatching-${district.id}`}
+            shape={district}
+            hatch={hatch}
+            {...drawing}
+          />
+        ))}
+      {status !== 'current' && (
+        <Hatching
+          testID={`hatching-${stateCode}`}
+          shape={STATE_SHAPES[stateCode]}
+          hatch={hatch}
+          {...drawing}
+        />
+      )}
+      <ShapePath shape={STATE_SHAPES[stateCode]} fill="none" stroke={palette.stateOutline} />
+      {selected && (
+        <ShapePath
+          testID="selected-district"
+          shape={selected.district}
+          fill="none"
+          stroke={palette.selection}
+          strokeWidth={SELECTION_STROKE_WIDTH * resolution}
+        />
+      )}
+    </Svg>
+  );
+});

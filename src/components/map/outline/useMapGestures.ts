@@ -1,0 +1,92 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { panCamera, toMapPoint, zoomCamera, type Camera, type Viewport } from '@/utils/map/camera';
+import type { Point } from '@/utils/map/geometry';
+import { CAMERA_DURATION_MS, type MapCamera } from './useMapCamera';
+
+const DRAG_THRESHOLD = 6;
+const MAX_DOUBLE_TAP_DISTANCE = 24;
+const MAX_DOUBLE_TAP_DELAY_MS = 220;
+const MOMENTUM_DURATION_MS = 420;
+/** A cubic ease-out starts at three times its mean velocity, which this makes the finger's. */
+const MOMENTUM_SECONDS = MOMENTUM_DURATION_MS / 1000 / 3;
+
+interface MapGestureOptions {
+  camera: MapCamera;
+  viewport: Viewport;
+  /** Receives the camera at which the movement will end. */
+  onMoveEnd: (camera: Camera) => void;
+  onTap: (point: Point, resolution: number) => void;
+}
+
+interface MapGestures {
+  moveGesture: ComposedGesture;
+  tapGesture: ComposedGesture;
+}
+
+/** The callbacks of these gestures are worklets, which run on the UI thread on phones. */
+export function useMapGestures({
+  camera: { liveCamera, endCamera, setCamera, animateCamera },
+  viewport,
+  onMoveEnd,
+  onTap,
+}: MapGestureOptions): MapGestures {
+  const hasPinched = useSharedValue(false);
+  const isMotionReduced = useReducedMotion();
+
+  const finishMove = (camera: Camera, durationMs: number): void => {
+    'worklet';
+    animateCamera(camera, durationMs);
+    scheduleOnRN(onMoveEnd, camera);
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId('map-pan')
+    .minDistance(DRAG_THRESHOLD)
+    .averageTouches(true)
+    .activeCursor('grabbing')
+    .onBegin(() => hasPinched.set(false))
+    .onStart(() => setCamera(liveCamera.get()))
+    .onChange(({ changeX, changeY }) => {
+      setCamera(panCamera(endCamera.get(), { x: changeX, y: changeY }, viewport));
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      const seconds = hasPinched.get() || isMotionReduced ? 0 : MOMENTUM_SECONDS;
+      const momentum = { x: velocityX * seconds, y: velocityY * seconds };
+      finishMove(panCamera(endCamera.get(), momentum, viewport), MOMENTUM_DURATION_MS);
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
+    .onStart(() => {
+      hasPinched.set(true);
+      setCamera(liveCamera.get());
+    })
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      setCamera(zoomCamera(endCamera.get(), scaleChange, { x: focalX, y: focalY }, viewport));
+    })
+    .onEnd(() => finishMove(endCamera.get(), 0));
+
+  const doubleTap = Gesture.Tap()
+    .withTestId('map-double-tap')
+    .numberOfTaps(2)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
+    .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
+    .onStart(({ x, y }) => {
+      finishMove(zoomCamera(liveCamera.get(), 2, { x, y }, viewport), CAMERA_DURATION_MS);
+    });
+
+  const singleTap = Gesture.Tap()
+    .withTestId('map-tap')
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(({ x, y }) => {
+      const camera = liveCamera.get();
+      scheduleOnRN(onTap, toMapPoint({ x, y }, camera, viewport), camera.resolution);
+    });
+
+  return {
+    moveGesture: Gesture.Simultaneous(pan, pinch),
+    tapGesture: Gesture.Exclusive(doubleTap, singleTap),
+  };
+}

@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import type { Incident, StateCode } from '@/services/api';
+import { applyListFilter, type ListFilter } from '@/utils/map/listFilter';
+
+export interface FilteredList {
+  filter: ListFilter | null;
+  /** The incidents that pass `filter`. */
+  incidents: Incident[];
+  setFilter: (filter: ListFilter | null) => void;
+}
+
+/** The filter ends with a change of state, with Android's back button and with its cluster. */
+export function useListFilter(stateCode: StateCode, allIncidents: Incident[]): FilteredList {
+  const [filter, setFilter] = useState<ListFilter | null>(null);
+  const [filterStateCode, setFilterStateCode] = useState(stateCode);
+  const incidents = useMemo(() => applyListFilter(allIncidents, filter), [allIncidents, filter]);
+
+  const hasClusterEnded = filter?.kind === 'cluster' && incidents.length === 0;
+  if (filterStateCode !== stateCode || hasClusterEnded) {
+    setFilterStateCode(stateCode);
+    setFilter(null);
+  }
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!filter || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setFilter(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [filter]),
+  );
+
+  return { filter, incidents, setFilter };
+}
