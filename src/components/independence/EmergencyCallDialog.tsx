@@ -45,12 +45,15 @@ export function EmergencyCallDialog({
       visible={isVisible}
       onRequestClose={onClose}
     >
-      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={styles.content}>
+      <View style={styles.backdrop}>
         <View style={styles.dialog} onAccessibilityEscape={onClose}>
-          <AppText role="heading" aria-level={2} variant="title">
-            {title}
-          </AppText>
-          <AppText color="secondaryText">{t(`independence.call.messages.${number}`)}</AppText>
+          {/* Only the text scrolls, so that the call button is visible at any font size. */}
+          <ScrollView bounces={false} style={styles.scrollView} contentContainerStyle={styles.text}>
+            <AppText role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+            <AppText color="secondaryText">{t(`independence.call.messages.${number}`)}</AppText>
+          </ScrollView>
           <View style={styles.buttons}>
             <Button label={t('common.cancel')} style={styles.button} onPress={onClose} />
             <Button
@@ -62,29 +65,34 @@ export function EmergencyCallDialog({
             />
           </View>
         </View>
-      </ScrollView>
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  backdrop: { backgroundColor: palette.backdrop },
-  content: {
-    flexGrow: 1,
+  backdrop: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     // Clears the status bar and the home indicator when large text fills the screen.
     paddingVertical: 2 * SPACING.xxl,
+    backgroundColor: palette.backdrop,
   },
   dialog: {
     width: '100%',
     maxWidth: 400,
-    gap: SPACING.sm,
+    flexShrink: 1,
+    gap: SPACING.xl,
     padding: SPACING.xl,
     borderRadius: 2 * RADIUS.card,
-    backgroundColor: palette.overlay,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.background,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
+  scrollView: { flexGrow: 0 },
+  text: { gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

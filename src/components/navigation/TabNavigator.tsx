@@ -35,7 +35,13 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         tabBarLabel: t(`common.tabs.${route.name}`),
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONT_FAMILY.regular, fontSize: 10, lineHeight: 14 },
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILY.regular,
+          fontSize: 10,
+          lineHeight: 14,
+          // Fits "Einstellungen" into a quarter of 320 px.
+          letterSpacing: -0.25,
+        },
         tabBarInactiveTintColor: palette.icon,
         tabBarIcon: ({ focused }) => (
           <Icon icon={TAB_ICONS[route.name]} size={24} color={focused ? 'activeTab' : 'icon'} />

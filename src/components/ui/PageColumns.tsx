@@ -5,8 +5,9 @@ import { Columns } from './Columns';
 
 /** Columns of sections in a wide layout, otherwise one below the other. */
 export function PageColumns({ children }: PropsWithChildren): ReactNode {
+  const isWideLayout = useIsWideLayout();
   return (
-    <Columns isStacked={!useIsWideLayout()} gap={SPACING.xl}>
+    <Columns isStacked={!isWideLayout} gap={isWideLayout ? SPACING.xxl : SPACING.xl}>
       {children}
     </Columns>
   );
