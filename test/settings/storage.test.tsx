@@ -15,6 +15,12 @@ const SNAPSHOT_KEY = 'einsatzblick:snapshot:B';
 const OPERATOR_KEY = 'einsatzblick:operator';
 const DISPLAYED_KEYS = [SETTINGS_KEY, FAVORITES_KEY, SNAPSHOT_KEY, OPERATOR_KEY];
 
+const getStoredItem = AsyncStorage.getItem.getMockImplementation();
+
+afterEach(() => {
+  AsyncStorage.getItem.mockImplementation(getStoredItem);
+});
+
 async function launchWithStorage(storageOverrides = {}) {
   await AsyncStorage.multiSet(Object.entries({ ...storageVersion1, ...storageOverrides }));
   return launchOffline('/settings');
@@ -68,6 +74,16 @@ describe.each([
 
     expect(await listRestoredKeys()).toEqual(DISPLAYED_KEYS.filter((key) => key !== corruptKey));
   });
+});
+
+test('a snapshot that exceeds the read limit of Android affects no other key', async () => {
+  AsyncStorage.getItem.mockImplementation((key) =>
+    key === SNAPSHOT_KEY ? Promise.reject(new Error('Row too big')) : getStoredItem(key),
+  );
+
+  await launchWithStorage();
+
+  expect(await listRestoredKeys()).toEqual([SETTINGS_KEY, FAVORITES_KEY, OPERATOR_KEY]);
 });
 
 test('an unknown theme is reset without affecting the other settings', async () => {
