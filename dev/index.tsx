@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createURL } from 'expo-linking';
+import { View } from 'react-native';
 import { App } from '@/App';
 import type { Services } from '@/services/services';
 import { FakeNotificationBanner } from './push/FakeNotificationBanner';
@@ -24,9 +25,9 @@ const services: Services = {
 };
 
 registerRootComponent(() => (
-  <>
+  <View style={{ flex: 1 }}>
     <App services={services} />
     {process.env.EXPO_PUBLIC_HAS_LIVE_DATA !== 'true' && <SampleDataLabel />}
     <FakeNotificationBanner push={push} services={services} />
-  </>
+  </View>
 ));

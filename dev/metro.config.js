@@ -1,4 +1,12 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+const { rewriteRequestUrl } = config.server;
+
+config.watchFolders = [path.dirname(__dirname)];
+// A lazily bundled module's URL is relative to this directory, so it cannot point into ../src.
+config.server.rewriteRequestUrl = (url) =>
+  rewriteRequestUrl(url).replace('lazy=true', 'lazy=false');
+
+module.exports = config;
