@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { Keyboard } from 'react-native';
 import { createFavorite } from '@/store/favorites';
 import { ApiStandIn } from '../../dev/apiStandIn/ApiStandIn';
 import { SAMPLE_DEPARTMENTS } from '../../dev/apiStandIn/sampleData';
@@ -101,6 +102,16 @@ test('the 51st favorite is refused with a message', async () => {
 
   expect(screen.getByText('Limit of 50 favorites reached')).toBeOnTheScreen();
   expect(getFavorites()).not.toHaveTextContent(/Gols/);
+});
+
+test('the limit message closes the keyboard, which would cover it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await storeFavorites(buildDepartments(50));
+  await openDepartments();
+
+  await starDepartment('Gols');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('during a search, 50 favorites put no rows above the results', async () => {

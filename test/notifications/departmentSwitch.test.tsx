@@ -114,6 +114,14 @@ test('at the favorite limit, it stays off without a permission prompt', async ()
   expect(push.register).not.toHaveBeenCalled();
 });
 
+test('a denied permission shows no hint until notifications are requested', async () => {
+  await push.setPermission('denied');
+
+  await openDepartment(gols, { push });
+
+  expect(screen.queryByText(PERMISSION_HINT)).toBeNull();
+});
+
 describe('after a refused permission', () => {
   let api;
 

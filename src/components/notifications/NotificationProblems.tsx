@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { useAppSelector } from '@/store/hooks';
-import { selectPermission } from '@/store/notifications/selectors';
+import { selectIsPermissionMissing } from '@/store/notifications/selectors';
 import { SyncFailureNotice } from './SyncFailureNotice';
 import { useUnavailableReason } from './useNotificationSwitch';
 import { useOpenSystemSettings } from './useOpenSystemSettings';
@@ -17,14 +17,14 @@ interface NotificationProblemsProps {
 export function NotificationProblems({ hasSettingsLink }: NotificationProblemsProps): ReactNode {
   const { t } = useTranslation();
   const unavailableReason = useUnavailableReason();
-  const isDenied = useAppSelector(selectPermission) === 'denied';
+  const isPermissionMissing = useAppSelector(selectIsPermissionMissing);
   const openSystemSettings = useOpenSystemSettings();
   return (
     <>
       {unavailableReason && (
         <AppText variant="small">{t(`notifications.unavailable.${unavailableReason}`)}</AppText>
       )}
-      {!unavailableReason && isDenied && (
+      {!unavailableReason && isPermissionMissing && (
         <WarningNotice
           message={t('notifications.permissionHint')}
           actionLabel={t('common.openSystemSettings')}

@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Toast, type ToastContent } from './Toast';
 
 const DURATION_MS = 6000;
@@ -28,6 +28,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!toast) return undefined;
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(
       () => setToast(null),

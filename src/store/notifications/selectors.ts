@@ -15,12 +15,16 @@ export function selectUnavailableReason(
   return lacksCredentials ? 'unsupportedServer' : null;
 }
 
+/** The user asked for notifications, and the permission was refused or later revoked. */
+export function selectIsPermissionMissing({ pushStatus, settings }: RootState): boolean {
+  const { permission, wasPermissionRefused } = pushStatus;
+  const wasRequested = wasPermissionRefused || settings.notificationsEnabled;
+  return wasRequested && permission !== null && permission !== 'granted';
+}
+
 /** Android does not distinguish "never asked" from "refused once" or "revoked"; the app does. */
-export function selectPermission({ pushStatus, settings }: RootState): PushPermission | null {
-  const wasRequested = pushStatus.wasPermissionRefused || settings.notificationsEnabled;
-  return pushStatus.permission === 'undetermined' && wasRequested
-    ? 'denied'
-    : pushStatus.permission;
+export function selectPermission(state: RootState): PushPermission | null {
+  return selectIsPermissionMissing(state) ? 'denied' : state.pushStatus.permission;
 }
 
 /**
@@ -29,7 +33,7 @@ export function selectPermission({ pushStatus, settings }: RootState): PushPermi
  */
 export function selectIsSuspended(state: RootState, availability: PushAvailability): boolean {
   const isBlocked =
-    selectUnavailableReason(state, availability) !== null || selectPermission(state) === 'denied';
+    selectUnavailableReason(state, availability) !== null || selectIsPermissionMissing(state);
   return state.settings.notificationsEnabled && isBlocked;
 }
 
