@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DaySelector } from '@/components/history/DaySelector';
 import { HistoryList } from '@/components/history/HistoryList';
 import { HistorySummary } from '@/components/history/HistorySummary';
+import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import type { TabParamList } from '@/components/navigation/routes';
 import { Screen } from '@/components/navigation/Screen';
 import { StateChips } from '@/components/state/StateChips';
@@ -49,6 +50,7 @@ export function HistoryScreen({
         onSelect={(state) => navigation.setParams({ state })}
       />
       <View style={styles.filters}>
+        <LinkIntroduction />
         <Columns isStacked={!isWideLayout} gap={SPACING.md}>
           <DaySelector
             date={date}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { NotFoundMessage } from '@/components/navigation/NotFoundMessage';
 import { Screen } from '@/components/navigation/Screen';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -9,6 +10,7 @@ export function NotFoundScreen(): ReactNode {
   return (
     <Screen title={t('common.appName')} pageTitle={t('common.notFound.title')}>
       <ScrollPage>
+        <LinkIntroduction />
         <NotFoundMessage
           title={t('common.notFound.title')}
           message={t('common.notFound.message')}
