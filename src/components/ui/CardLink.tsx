@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -23,9 +24,10 @@ export function CardLink({
   accessory = <Icon icon={ChevronRight} />,
   ...touchableProps
 }: CardLinkProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable style={styles.row} {...touchableProps}>
-      {icon && <Icon icon={icon} />}
+      {icon && !hasLargeText && <Icon icon={icon} />}
       <View style={styles.text}>
         <AppText>{label}</AppText>
         {description !== undefined && (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/theme';
 import { CardLink, type CardLinkProps } from './CardLink';
 
@@ -16,18 +15,15 @@ interface CardSwitchProps extends Pick<CardLinkProps, 'label' | 'description' | 
 
 /** A row of a `Card` that toggles as a whole. Keyboards and screen readers operate its switch. */
 export function CardSwitch({
-  icon,
   isOn,
   isDisabled = false,
   onChange,
   ...rowProps
 }: CardSwitchProps): ReactNode {
-  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       <CardLink
         {...rowProps}
-        icon={hasLargeText ? undefined : icon}
         role="none"
         accessible={false}
         tabIndex={-1}
