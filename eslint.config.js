@@ -5,7 +5,7 @@ module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
   expoConfig,
   {
-    files: ['*.ts', '{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['*.ts', '{src,dev,scripts,bench,e2e/support}/**/*.{ts,tsx}'],
     ignores: ['**/*.generated.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -6,7 +6,7 @@ import { writeCompressedSiblings } from './compression';
 import { addFontPreloads } from './fontPreloads';
 import { generateServiceWorker } from './serviceWorker';
 
-exportApp('web', WEB_DIRECTORY, process.argv.slice(2));
+exportApp('web', WEB_DIRECTORY, { flags: process.argv.slice(2) });
 // Only over-the-air updates of phone builds use this file.
 rmSync(path.join(WEB_DIRECTORY, 'metadata.json'));
 addFontPreloads(WEB_DIRECTORY);

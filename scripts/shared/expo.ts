@@ -19,18 +19,41 @@ const TREE_SHAKING_VARIABLES = {
 
 export type Platform = 'android' | 'ios' | 'web';
 
+/** The Hermes compiler has no build for Linux on Arm. */
+const BYTECODE_FLAGS =
+  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
+interface ExportOptions {
+  flags?: string[];
+  variables?: Record<string, string>;
+}
+
 /** Replaces the content of `outputDirectory` with the production export for `platform`. */
-export function exportApp(platform: Platform, outputDirectory: string, flags: string[] = []): void {
+export function exportApp(
+  platform: Platform,
+  outputDirectory: string,
+  { flags = [], variables }: ExportOptions = {},
+): void {
   execFileSync(
     EXPO_EXECUTABLE,
-    ['export', '--platform', platform, '--output-dir', outputDirectory, ...flags],
+    [
+      'export',
+      '--platform',
+      platform,
+      '--output-dir',
+      outputDirectory,
+      ...BYTECODE_FLAGS,
+      ...flags,
+    ],
     {
       cwd: PROJECT_DIRECTORY,
-      stdio: ['ignore', 'inherit', 'inherit'],
+      // Progress goes to standard error, which leaves standard output to the caller's results.
+      stdio: ['ignore', process.stderr, process.stderr],
       env: {
         ...EXPO_OFFLINE_VARIABLES,
         ...(platform === 'web' && TREE_SHAKING_VARIABLES),
         ...process.env,
+        ...variables,
       },
     },
   );
