@@ -1,3 +1,4 @@
+import { foldName } from '../../../server/src/text/names';
 import type { Settlement } from './input';
 
 export interface Municipality {
@@ -7,21 +8,12 @@ export interface Municipality {
   lon: number;
 }
 
-function foldName(name: string): string {
-  return name
-    .toLowerCase()
-    .replaceAll('ß', 'ss')
-    .replaceAll('sankt', 'st')
-    .replaceAll('a.d.', 'an der')
-    .replace(/\P{Letter}/gu, '');
-}
-
 /**
  * Returns the `settlements` of one municipality with exactly one entry for the municipality itself.
  * A settlement of the same name becomes that entry and keeps its position.
  */
 export function markMunicipality(
-  settlements: Settlement[],
+  settlements: Omit<Settlement, 'isMunicipality'>[],
   { code, name, lat, lon }: Municipality,
 ): Settlement[] {
   const namesake = settlements.find((settlement) => foldName(settlement.name) === foldName(name));

@@ -1,5 +1,7 @@
 import { getDistrictIds } from '../../src/geo/districts.js';
 import { GAZETTEER, type GazetteerEntry } from '../../src/geo/gazetteer.js';
+import { AREA_DISTRICT_IDS as BURGENLAND_AREAS } from '../../src/sources/burgenland/districts.js';
+import { ZONES } from '../../src/sources/lowerAustria/zones.js';
 import { mapStateCodes } from '../../src/states/states.js';
 import type { SimulatedDepartment } from './simulatedIncident.js';
 
@@ -8,18 +10,11 @@ const UNCOVERED_DISTRICT_IDS = ['401', '601'];
 
 /** They share their source's area code with another district, so the code alone names neither. */
 const SHARED_AREA_DISTRICT_IDS = [
-  '101',
-  '102',
-  '103',
-  '301',
-  '302',
-  '303',
-  '304',
-  '305',
-  '313',
-  '319',
-  '323',
-];
+  ...ZONES.map((zone) => zone.districtIds),
+  ...BURGENLAND_AREAS.values(),
+]
+  .filter((districtIds) => districtIds.length > 1)
+  .flat();
 
 export const MUNICIPALITIES = mapStateCodes((stateCode) => {
   const districtIds = getDistrictIds(stateCode).filter(

@@ -1,6 +1,5 @@
 import type { Department } from '../departments/schemas.js';
-import { getDistrictIds } from '../geo/districts.js';
-import { findSettlement } from '../geo/settlements.js';
+import { resolveSettlement } from '../geo/settlements.js';
 import { SOURCE_ADAPTERS } from '../sources/adapters.js';
 import { deduplicateDepartments } from '../sources/shared/departments.js';
 import { SourceError } from '../sources/sourceError.js';
@@ -45,11 +44,11 @@ function identifyDepartment(row: CsvRow): Department {
 function applyMunicipality(department: Department, municipality: string | null): Department {
   if (municipality === null) return department;
   const { districtId, stateCode } = department;
-  const seat = findSettlement(municipality, districtId ? [districtId] : getDistrictIds(stateCode));
+  const seat = resolveSettlement(municipality, stateCode, districtId ? [districtId] : []);
   return {
     ...department,
     municipality: seat?.municipality ?? municipality,
-    districtId: seat?.districtId ?? districtId,
+    districtId: districtId ?? seat?.districtId ?? null,
   };
 }
 
@@ -58,7 +57,6 @@ export function parseDepartmentList(text: string): DepartmentList {
   const rows = readCsvRows(text);
   const departments = deduplicateDepartments(
     rows.map((row) => applyMunicipality(identifyDepartment(row), row.municipality)),
-    Infinity,
   );
   return { departments, repeatedRowCount: rows.length - departments.length };
 }

@@ -5,7 +5,7 @@ function createWordSet(words: string): Set<string> {
 }
 
 /** They introduce a qualifier: "Krems an der Donau", "Hainburg a.d. Donau". */
-const CONNECTORS = createWordSet('a am an auf b bei beim d dem den der i im in ob');
+const CONNECTORS = createWordSet('a am an auf b bei beim d dem den der i im in o ob');
 /** They can be omitted without naming another settlement: "Bad Vöslau", "Aschbach-Markt". */
 const OPTIONAL_WORDS = createWordSet('Bad Dorf Kurort Markt Stadt Stift Nord Süd Ost West');
 /** A hyphen beside them joins no double name: "Klein-Pöchlarn" and "Gresten-Land" are no towns. */
@@ -14,10 +14,19 @@ const DEPENDENT_PARTS = createWordSet(
 );
 /** They abbreviate a connector: "Krems/Donau", "Unterach (Attersee)", "Neudörfl, Leitha". */
 const CONNECTOR_PUNCTUATION = /[/(,]/g;
-const QUALIFIER_ABBREVIATIONS = new Map([
-  ['t', 'tirol'],
-  ['bgld', 'burgenland'],
-]);
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    Bgld: 'Burgenland',
+    Dt: 'Deutsch',
+    Gr: 'Groß',
+    Kl: 'Klein',
+    Ma: 'Maria',
+    NÖ: 'Niederösterreich',
+    OÖ: 'Oberösterreich',
+    T: 'Tirol',
+    Wr: 'Wiener',
+  }).map(([abbreviation, word]) => [foldName(abbreviation), foldName(word)]),
+);
 
 /** The forms under which a settlement name is compared. */
 export interface NameKeys {
@@ -25,17 +34,17 @@ export interface NameKeys {
   fullKey: string;
   /** Each part of a double name, or the single name, without qualifier and optional words. */
   shortKeys: string[];
-  hasQualifier: boolean;
+  /** The words after the first connector, or an empty string. */
+  qualifier: string;
 }
 
 function splitQualifier(name: string): { baseWords: string[]; qualifier: string } {
-  const words = foldWords(name.replace(CONNECTOR_PUNCTUATION, ' an '));
+  const words = foldWords(name.replace(CONNECTOR_PUNCTUATION, ' an ')).map(
+    (word) => ABBREVIATIONS.get(word) ?? word,
+  );
   const connectorIndex = words.findIndex((word, index) => index > 0 && CONNECTORS.has(word));
   if (connectorIndex === -1) return { baseWords: words, qualifier: '' };
-  const qualifierWords = words
-    .slice(connectorIndex)
-    .filter((word) => !CONNECTORS.has(word))
-    .map((word) => QUALIFIER_ABBREVIATIONS.get(word) ?? word);
+  const qualifierWords = words.slice(connectorIndex).filter((word) => !CONNECTORS.has(word));
   return {
     baseWords: words.slice(0, connectorIndex),
     // The dative ending is optional: "im Marchfeld", "im Marchfelde".
@@ -61,6 +70,6 @@ export function createNameKeys(name: string): NameKeys {
   return {
     fullKey: createFullKey(name),
     shortKeys: createShortKeys(name),
-    hasQualifier: splitQualifier(name).qualifier !== '',
+    qualifier: splitQualifier(name).qualifier,
   };
 }

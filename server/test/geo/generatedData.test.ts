@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 type Position = [lon: number, lat: number];
 
@@ -56,20 +56,23 @@ function getOutline(key: string) {
 }
 
 describe('outlines', () => {
-  it('has 77 districts', () => {
+  test('has 77 districts', () => {
     expect(new Set(districtIds).size).toBe(77);
   });
 
-  it('has all nine states', () => {
+  test('has all nine states', () => {
     expect(states.map((state) => state.properties.code).join(' ')).toBe('B K NO OO S ST T V W');
   });
 
-  it('has a distinct name for every district', () => {
+  test('has a name for every district', () => {
     expect(Object.keys(districtNames)).toEqual(districtIds);
+  });
+
+  test('has no district name twice', () => {
     expect(new Set(Object.values(districtNames)).size).toBe(districtIds.length);
   });
 
-  it.each(['NO', 'OO', 'ST', 'T', 'V', 'B'])(
+  test.each(['NO', 'OO', 'ST', 'T', 'V', 'B'])(
     'fills state %s with districts, without a gap',
     (code) => {
       const stateDistricts = districts.filter((district) => district.properties.stateCode === code);
@@ -77,7 +80,7 @@ describe('outlines', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['103', '101'],
     ['319', '302'],
     ['418', '403'],
@@ -89,13 +92,13 @@ describe('outlines', () => {
     expect(containsPoint(holes, getOutline(cityKey).properties.labelPoint)).toBe(true);
   });
 
-  it('splits only the districts that officially have two parts', () => {
+  test('splits only the districts that officially have two parts', () => {
     const splitDistricts = districts.filter(({ geometry }) => geometry.coordinates.length > 1);
     const splitIds = splitDistricts.map((district) => district.properties.id);
     expect(splitIds.filter((id) => !['305', '323', '708'].includes(id))).toEqual([]);
   });
 
-  it('has every label point inside its outline', () => {
+  test('has every label point inside its outline', () => {
     const mislabelled = [...districts, ...states].filter(
       ({ geometry, properties }) =>
         !containsPoint(geometry.coordinates.flat(), properties.labelPoint),
@@ -103,7 +106,7 @@ describe('outlines', () => {
     expect(mislabelled).toEqual([]);
   });
 
-  it('stays under 150 KB together with the other assets', () => {
+  test('stays under 150 KB together with the other assets', () => {
     const sizes = readdirSync(assetDirectory).map(
       (name) => statSync(new URL(name, assetDirectory)).size,
     );
@@ -112,17 +115,17 @@ describe('outlines', () => {
 });
 
 describe('towns', () => {
-  it('has a town in every district', () => {
+  test('has a town in every district', () => {
     expect(new Set(towns.map((town) => town.districtId))).toEqual(new Set(districtIds));
   });
 
-  it('has no name twice', () => {
+  test('has no name twice', () => {
     expect(new Set(towns.map((town) => town.name)).size).toBe(towns.length);
   });
 });
 
 describe('gazetteer', () => {
-  it('lists the same districts as the app', () => {
+  test('lists the same districts as the app', () => {
     expect(gazetteer.districts).toEqual(
       districts.map(({ properties: { id, stateCode } }) => ({
         id,
@@ -132,29 +135,31 @@ describe('gazetteer', () => {
     );
   });
 
-  it('has entries in every district and in no other', () => {
+  test('has entries in every district and in no other', () => {
     expect(new Set(settlements.map((entry) => entry.districtId))).toEqual(new Set(districtIds));
   });
 
-  it('has over 98% of its entries inside the simplified outline of their district', () => {
+  test('has over 98% of its entries inside the simplified outline of their district', () => {
     const insideEntries = settlements.filter(({ districtId, lon, lat }) =>
       containsPoint(getOutline(districtId).geometry.coordinates.flat(), [lon, lat]),
     );
     expect(insideEntries.length / settlements.length).toBeGreaterThan(0.98);
   });
 
-  it('marks at most one entry of a code as the municipality', () => {
+  test('marks exactly one entry of each code as the municipality', () => {
     const codes = settlements
       .filter((entry) => entry.isMunicipality)
       .map((entry) => entry.municipalityCode);
-    expect(new Set(codes).size).toBe(codes.length);
+    expect(codes).toEqual([...new Set(settlements.map((entry) => entry.municipalityCode))]);
   });
 
-  it.each([
+  test.each([
     ['St. Pölten', '30201', true],
     ['Tulln an der Donau', '32135', true],
     ['Wieselburg', '32016', true],
     ['Gmunden', '40705', true],
+    ['Matzen-Raggendorf', '30838', true],
+    ['Bildein', '10426', true],
     ['Tauplitz', '61255', false],
     ['Pradl', '70101', false],
   ])(

@@ -65,7 +65,7 @@ describe.each(STATE_CODES)('source %s', (state) => {
   });
 
   test.each([
-    ['type', { type: 'other', typeCode: null, typeText: null }],
+    ['type', { type: 'other', typeCode: null }],
     ['municipality', { lat: null, locationPrecision: 'district' }],
     ['location', { districtId: null, municipality: null, locationPrecision: 'none' }],
     ['departments', { departments: [] }],

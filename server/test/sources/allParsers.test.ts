@@ -65,10 +65,20 @@ describe.each(FIXTURES)('parser $stateCode', ({ buildJson, parseBody, parseRows,
     expect(() => parseRows([EMPTY_ROW, EMPTY_ROW])).toThrow(/^Response has no usable row/);
   });
 
-  test('warnings are limited while all skipped rows are counted', () => {
-    const { warnings, skippedRowCount } = parseRows([{}, ...Array(60).fill(EMPTY_ROW)]);
+  test('warnings are limited to 50', () => {
+    expect(parseRows([{}, ...Array(60).fill(EMPTY_ROW)]).warnings).toHaveLength(50);
+  });
 
-    expect([warnings.length, skippedRowCount]).toEqual([50, 60]);
+  test('skipped rows are counted beyond the limit of warnings', () => {
+    expect(parseRows([{}, ...Array(60).fill(EMPTY_ROW)]).skippedRowCount).toBe(60);
+  });
+
+  test.each(Object.keys(defaultRow))('a missing, null and blank `%s` are equivalent', (field) => {
+    const [missing, ...others] = [undefined, null, ' '].map((value) =>
+      parseRows([{ [field]: value }, {}]),
+    );
+
+    expect(others).toEqual([missing, missing]);
   });
 });
 

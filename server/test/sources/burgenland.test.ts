@@ -56,12 +56,16 @@ describe('lifecycle', () => {
     },
   );
 
-  test.each([{ code: 'INFO' }, { info: true }, { info: 'true' }])(
+  test.each([{ code: 'INFO' }, { info: true }, { info: 'true' }, { info: true, id: null }])(
     'a feed of only the notice %j is valid and empty',
     (fields) => {
       expect(parseRows([fields])).toMatchObject({ incidents: [], warnings: [] });
     },
   );
+
+  test('a notice does not make a list of unusable rows an empty list', () => {
+    expect(() => parseRows([{ info: true }, { start_time: null }])).toThrow('no usable row');
+  });
 });
 
 describe('type', () => {
@@ -71,8 +75,9 @@ describe('type', () => {
     ['B4', 'fire', 'B4 Brandeinsatz'],
     ['T3', 'technical', 'T3 Technischer Einsatz'],
     ['G1', 'hazmat', 'G1 Gefährliche Stoffe'],
+    ['T1A', 'technical', 'T1A Technischer Einsatz'],
     ['BX1', 'other', 'BX1'],
-    ['', 'other', null],
+    ['', 'other', 'Einsatz'],
   ])('"%s" is %s with the label %s', (code, type, typeText) => {
     expect(parseRow({ code })).toMatchObject({ type, typeText });
   });
@@ -94,6 +99,10 @@ test.each([
   ['Hornstein', 'E', '103', 'municipality'],
   ['Musterhof', 'E', null, 'none'],
   ['Musterhof', 'OP', '108', 'district'],
+  ['Purbach', 'E', '103', 'municipality'],
+  ['Siegendorf im Burgenland', 'E', '103', 'municipality'],
+  ['Neudörfl an der Leitha', 'MA', '106', 'municipality'],
+  ['Walbersdorf', 'MA', '106', 'district'],
   ['', 'GS', '104', 'district'],
   ['Pinkafeld', '', '109', 'municipality'],
   ['Musterhof', 'ZZ', null, 'none'],
@@ -114,12 +123,26 @@ describe('departments', () => {
     ).toMatchObject([{ id: 'b-halbturn', name: 'Halbturn' }]);
   });
 
-  test.each([[[]], [null], [['', '-']]])(
+  test.each([[[]], [null], [['', '-', 'FW', 'Feuerwehr']]])(
     'the list %j has no departments, whatever the count',
     (fire_services) => {
       expect(parseRow({ fire_services, num_fire_services: 1 }).departments).toEqual([]);
     },
   );
+
+  test('a row with an oversized list is skipped', () => {
+    expect(parseRows([{}, { id: 6202, fire_services: Array(1001).fill('Gols') }]).warnings).toEqual(
+      ['Row 2 was skipped: `fire_services` exceeds 1000 entries'],
+    );
+  });
+
+  test('an excessive total of departments is an error', () => {
+    const fire_services = Array.from({ length: 1000 }, (_, index) => `Zug ${index}`);
+
+    expect(() => parseRows(Array(101).fill({ fire_services }))).toThrow(
+      'Response exceeds 100000 departments',
+    );
+  });
 
   test("a department does not inherit the incident's district", () => {
     expect(parseRow({ fire_services: ['Musterhof'] }).departments).toMatchObject([

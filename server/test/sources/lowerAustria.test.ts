@@ -76,7 +76,7 @@ describe('type', () => {
     ['T1', 'Personensuche', 'rescue'],
     ['T2', 'Person in Notlage', 'rescue'],
     ['T2', 'Unfall mit eingekl. Lenker', 'rescue'],
-    ['T1', 'Tragehilfe für Rettungsdienst', 'technical'],
+    ['T 1', 'Fahrzeugbergung', 'technical'],
     ['S1', 'Dieselspur', 'hazmat'],
     ['SOF1', 'Unterstützung Bergrettung', 'other'],
     ['SD0', 'Tauchdienst', 'other'],
@@ -133,6 +133,20 @@ describe('location', () => {
     expect(parseRow({ o: 'ST. PöLTEN', b: '17' })).toMatchObject({
       municipality: 'St. Pölten',
       districtId: '302',
+    });
+  });
+
+  test('a village in the zone resolves to its municipality', () => {
+    expect(parseRow({ o: 'Kritzendorf', b: '19' })).toMatchObject({
+      municipality: 'Klosterneuburg',
+      locationPrecision: 'municipality',
+    });
+  });
+
+  test.each(['05', ''])('a village of zone 19 gets no marker in zone "%s"', (b) => {
+    expect(parseRow({ o: 'Kritzendorf', b })).toMatchObject({
+      municipality: 'Kritzendorf',
+      lat: null,
     });
   });
 

@@ -55,13 +55,19 @@ describe('parseDetail', () => {
   });
 
   test.each([
-    ['08', 'no-08-winkl', '311'],
-    ['19', 'no-19-winkl', '321'],
-    ['061', 'no-19-winkl', '321'],
-    ['02', 'no-02-winkl', null],
-    [null, 'no-winkl', null],
-  ])('a repeated name in zone %s is %s in the district %s', (zone, id, districtId) => {
+    ['in the zone of one namesake', '08', 'no-08-winkl', '311'],
+    ['in the zone of the other', '19', 'no-19-winkl', '321'],
+    ['in a former zone', '061', 'no-19-winkl', '321'],
+    ['beside the zone of one namesake', '20', 'no-08-winkl', '311'],
+    ['beside the zones of both', '07', 'no-winkl', null],
+    ['far from both', '02', 'no-winkl', null],
+    ['without a zone', null, 'no-winkl', null],
+  ])('a repeated name %s (%s) is %s', (_relation, zone, id, districtId) => {
     expect(parseUnits(['Winkl'], zone)).toMatchObject([{ id, name: 'Winkl', districtId }]);
+  });
+
+  test('a name that repeats within one zone has the same id everywhere', () => {
+    expect(parseUnits(['Thal'], '05')).toEqual(parseUnits(['Thal'], '21'));
   });
 
   test('a village department does not get the municipality of the same name', () => {
@@ -69,11 +75,11 @@ describe('parseDetail', () => {
   });
 
   test('an incident without `Dispo` has no departments', () => {
-    expect(parseDetail('{"n":"510"}', '08')).toEqual([]);
+    expect(parseDetail('{"n":"510"}', null)).toEqual([]);
   });
 
   test('an error body is not an incident without departments', () => {
-    expect(() => parseDetail('{"error":"busy"}', '08')).toThrow(SourceError);
+    expect(() => parseDetail('{"error":"busy"}', null)).toThrow(SourceError);
   });
 });
 

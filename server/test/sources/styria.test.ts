@@ -77,6 +77,14 @@ describe('identity', () => {
     ]);
   });
 
+  test('rows with equal keys retain their labels when their order changes', () => {
+    const rows = [{ Typ: 'T03-Bergung' }, { Typ: 'T03-Ölspur' }];
+
+    expect(replayPolls(styria, { 0: rows, 1: rows.toReversed() })).toEqual(
+      replayPolls(styria, { 0: rows }),
+    );
+  });
+
   test('repeating any rows with equal keys in reverse order changes no incident', () => {
     const rowList = fc.array(fc.constantFrom(ACTIVE, ENDED), { maxLength: 4 });
 
@@ -128,7 +136,8 @@ describe('type', () => {
   test.each([
     ['B07-Gasaustritt', 'fire'],
     ['B77-Neu', 'fire'],
-    ['B01-Brandsicherheitswache', 'other'],
+    ['B01-Brandsicherheitswache', 'fire'],
+    ['B05 Zimmerbrand', 'fire'],
     ['T03-Bergung-Ölspur', 'technical'],
     ['T03V-Unfall', 'technical'],
     ['T14-Neu', 'technical'],

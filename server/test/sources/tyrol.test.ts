@@ -106,7 +106,7 @@ describe('type', () => {
     ['FW-B-BSW', 'other', 'Brandsicherheitswache'],
     ['FW-B-ERKUNDUNG', 'other', 'Erkundung'],
     ['FW-B-NEU', 'other', 'Einsatz (NEU)'],
-    ['', 'other', null],
+    ['', 'other', 'Einsatz'],
   ])('"%s" is %s with the label %s', (NAMEEVENTTYPE, type, typeText) => {
     expect(parseRow({ NAMEEVENTTYPE })).toMatchObject({ type, typeText, isDrill: false });
   });
@@ -131,12 +131,16 @@ describe('location', () => {
     ['Innsbruck', '6020', 'Innsbruck', '701', 'municipality'],
     ['Sankt Johann i.T.', '6380', 'St. Johann in Tirol', '704', 'municipality'],
     ['Imst', '6600', 'Imst', '702', 'municipality'],
+    ['Hall', '6060', 'Hall in Tirol', '703', 'municipality'],
+    ['Matrei', '9971', 'Matrei in Osttirol', '707', 'municipality'],
+    ['Matrei', null, 'Matrei', null, 'none'],
+    ['Pradl', '6020', 'Pradl', null, 'none'],
     ['Bezirk Innsbruck-Land', null, null, '703', 'district'],
     ['Musteralm', '9991', 'Musteralm', '707', 'district'],
     [null, '6677', null, '708', 'district'],
     ['Musteralm', '6100', 'Musteralm', null, 'none'],
   ])(
-    '%s with the postal code %s resolves',
+    '%s with the postal code %s is %s in the district %s',
     (CITY, ZIPCODE, municipality, districtId, locationPrecision) => {
       expect(parseRow({ CITY, ZIPCODE })).toMatchObject({
         municipality,
@@ -158,6 +162,7 @@ describe('departments', () => {
     ['FF Musteralm', 'FF Musteralm'],
     ['FF Musteralm Florian Schleife 2', 'FF Musteralm'],
     ['FF Musteralm Sammelruf', 'FF Musteralm'],
+    ['FF St. Florian Florian', 'FF St. Florian'],
     ['FF Florianberg SMS', 'FF Florianberg'],
   ])('the resource "%s" is the department "%s"', (NAME_AT_ALARMTIME, name) => {
     expect(parseRow({ NAME_AT_ALARMTIME }).departments).toMatchObject([{ name }]);

@@ -96,6 +96,12 @@ describe('lifecycle', () => {
     ]);
   });
 
+  test('the weekday of a timestamp is ignored', () => {
+    expect(parseRow({ startzeit: 'Sun, 12 May 2026 13:45:00 +0200' }).alarmTime).toEqual(
+      ALARM_TIME,
+    );
+  });
+
   test.each(['1', 'Tue, 12 May 2026 13:45:00', 'Thu, 01 Jan 1970 01:00:00 +0100'])(
     'a row with the alarm time "%s" is skipped',
     (startzeit) => {
@@ -108,17 +114,18 @@ describe('type', () => {
   test.each([
     ['SELBST', 'SELBST', 'BMT-SELBST', 'other'],
     ['SONSTIGE', 'KL-BRAND-NACHSCH', 'X', 'fire'],
-    ['BRAND', 'NEU', 'X', 'fire'],
+    ['BRAND', 'T1-PERS-NEU', 'X', 'fire'],
     ['SONSTIGE', 'S0-GAS', 'X', 'hazmat'],
     ['TEE', 'T0-ÖL-ÖLSPUR', 'X', 'hazmat'],
     ['SONSTIGE', 'FKAT', 'SCHADSTOFF-FKAT', 'hazmat'],
     ['PERSON', 'V1-PERS-PKW', 'X', 'rescue'],
     ['PERSON', 'V0-AUFRÄUM', 'X', 'technical'],
     ['TEE', 'T0-TIER-RETTUNG', 'X', 'rescue'],
-    ['SONSTIGE', 'KL-SONST-REPTIL', 'X', 'rescue'],
+    ['SONSTIGE', 'KL-SONST-REPTIL', 'X', 'technical'],
+    ['SONSTIGE', 'KL-RETT-KTIER', 'X', 'rescue'],
     ['TEE', 'T0-ÖFFNEN-TÜR', 'TÜRPERS-TE', 'rescue'],
     ['TEE', 'T0-ÖFFNEN-TÜR', 'TÜRPERSEING-TE', 'technical'],
-    ['TEE', 'T0-UNTST-RETTUNG', 'X', 'other'],
+    ['TEE', 'T0-UNTST-RETTUNG', 'X', 'technical'],
     ['SONSTIGE', 'ÖWR-BERG', 'X', 'technical'],
     ['SONSTIGE', 'NEU', 'X', 'other'],
   ])('%s %s %s is %s', (kind, typeId, subtypeId, type) => {

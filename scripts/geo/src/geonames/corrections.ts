@@ -18,6 +18,16 @@ export const ROW_CORRECTIONS: Record<number, Partial<Settlement>> = {
   2767221: { lat: 48.67, lon: 15.88 }, // Röschitz
   2769504: { lat: 48.12, lon: 14.75 }, // Oed
   2781924: { lat: 48.03, lon: 14.49 }, // Behamberg
+  2762732: { lat: 47.26, lon: 11.25 }, // Unterperfuss
+  2763300: { lat: 47, lon: 16.31 }, // Tschanigraben
+  2763466: { lat: 48.05, lon: 15.61 }, // Traisen
+  2763888: { lat: 47.96, lon: 16.3 }, // Tattendorf
+  2766437: { lat: 46.76, lon: 15.25 }, // Sankt Peter im Sulmtal
+  2768175: { lat: 47.65, lon: 15.93 }, // Raach am Hochgebirge
+  2770041: { lat: 47.3, lon: 11.09 }, // Oberhofen im Inntal
+  2775796: { lat: 47.07, lon: 15.75 }, // Hofstätten an der Raab
+  2780397: { lat: 48.11, lon: 13.9 }, // Edt bei Lambach
+  2781764: { lat: 47.46, lon: 9.78 }, // Bildstein
   2761615: { name: 'Weissenbach an der Triesting' },
   2766444: { name: 'St. Peter am Kammersberg' },
   2766553: { name: 'St. Margarethen an der Raab' },

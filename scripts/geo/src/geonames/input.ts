@@ -5,11 +5,11 @@ import { readGeoNamesRows } from './rows';
 import { buildSettlements } from './settlements';
 
 export async function loadGeoNamesInput(): Promise<Input> {
-  const rows = readGeoNamesRows();
+  const settlements = buildSettlements(readGeoNamesRows());
   return {
-    areas: await buildApproximateAreas(rows),
+    areas: await buildApproximateAreas(settlements),
     simplifyIntervalMeters: 600,
-    settlements: buildSettlements(rows),
+    settlements,
     origin: { isApproximate: true, credits: [GEONAMES_CREDIT, OPENSTREETMAP_CREDIT] },
   };
 }

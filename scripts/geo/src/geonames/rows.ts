@@ -9,7 +9,6 @@ const STATES_THAT_SPELL_OUT_SANKT = ['B', 'ST'];
 export interface GeoNamesRow extends Omit<Settlement, 'isMunicipality'> {
   /** The feature code marks the seat of a current or former municipality. */
   isSeat: boolean;
-  hasTransliteration: boolean;
 }
 
 /** Restores ß from `alternateNames` and abbreviates "Sankt" where the state's official names do. */
@@ -32,15 +31,13 @@ export function readGeoNamesRows(): GeoNamesRow[] {
     if (record.countryCode !== 'AT' || EXCLUDED_ROW_IDS.has(record.geonameId)) continue;
     const code = record.admin2Code === '900' ? VIENNA_MUNICIPALITY_CODE : record.admin3Code;
     if (!code) throw new Error(`GeoNames row ${record.geonameId} has no admin3Code`);
-    const alternateNames = record.alternateNames ?? [];
     rows.push({
-      name: getGermanSpelling(record.name, alternateNames, getStateCode(code)),
+      name: getGermanSpelling(record.name, record.alternateNames ?? [], getStateCode(code)),
       municipalityCode: REPLACED_CODES[code] ?? code,
       population: record.population,
       lat: record.latitude,
       lon: record.longitude,
       isSeat: record.featureCode.startsWith('PPLA'),
-      hasTransliteration: /[\p{Script=Cyrillic}\p{Script=Han}]/u.test(alternateNames.join()),
       ...ROW_CORRECTIONS[record.geonameId],
     });
   }

@@ -1,31 +1,29 @@
-import { greatest, groups } from 'd3-array';
+import { greatest, group, union } from 'd3-array';
 import type { Settlement } from '../input';
-import { markMunicipality } from '../municipality';
-import { MUNICIPALITY_NAMES } from './municipalityNames';
+import { markMunicipality, type Municipality } from '../municipality';
 import type { GeoNamesRow } from './rows';
+import { MUNICIPALITY_CENTERS, MUNICIPALITY_NAMES } from './tables';
 
-/**
- * Selects the row that has the municipality's name: the most populous seat. Most of Upper Austria
- * has no seats; there, only a municipality's own row has Cyrillic or Chinese alternate names.
- */
-function findNamesakeRow(rows: GeoNamesRow[]): GeoNamesRow | undefined {
+/** The most populous administrative seat or, without a seat, the most populous row. */
+function findMainRow(rows: GeoNamesRow[]): GeoNamesRow | undefined {
   const seats = rows.filter((row) => row.isSeat);
-  if (seats.length > 0) return greatest(seats, (seat) => seat.population);
-  const transliteratedRows = rows.filter((row) => row.hasTransliteration);
-  return transliteratedRows.length === 1 ? transliteratedRows[0] : undefined;
+  return greatest(seats.length > 0 ? seats : rows, (row) => row.population);
 }
 
-function buildMunicipalitySettlements(code: string, rows: GeoNamesRow[]): Settlement[] {
-  const settlements = rows.map((row) => ({ ...row, isMunicipality: false }));
-  const [name, rowName = name] = MUNICIPALITY_NAMES[code] ?? [findNamesakeRow(rows)?.name];
-  if (!name) return settlements;
-  const center = rows.find((row) => row.name === rowName);
-  if (!center) throw new Error(`MUNICIPALITY_NAMES[${code}]: no GeoNames row "${rowName}"`);
-  return markMunicipality(settlements, { code, name, lat: center.lat, lon: center.lon });
+function identifyMunicipality(code: string, rows: GeoNamesRow[]): Municipality {
+  const listedCenter = MUNICIPALITY_CENTERS.find((entry) => entry.code === code);
+  if (listedCenter) return listedCenter;
+  const listedName = MUNICIPALITY_NAMES.find((entry) => entry.code === code);
+  const row = listedName ? rows.find(({ name }) => name === listedName.rowName) : findMainRow(rows);
+  if (!row) throw new Error(`Municipality ${code} has no GeoNames row "${listedName?.rowName}"`);
+  return { code, name: (listedName ?? row).name, lat: row.lat, lon: row.lon };
 }
 
 export function buildSettlements(rows: GeoNamesRow[]): Settlement[] {
-  return groups(rows, (row) => row.municipalityCode).flatMap(([code, municipalityRows]) =>
-    buildMunicipalitySettlements(code, municipalityRows),
-  );
+  const rowsByCode = group(rows, (row) => row.municipalityCode);
+  const listedCodes = MUNICIPALITY_CENTERS.map(({ code }) => code);
+  return [...union(rowsByCode.keys(), listedCodes)].flatMap((code) => {
+    const municipalityRows = rowsByCode.get(code) ?? [];
+    return markMunicipality(municipalityRows, identifyMunicipality(code, municipalityRows));
+  });
 }

@@ -1,6 +1,6 @@
 import { intersection, least } from 'd3-array';
 import { getDistance, projectPosition, type Point } from '../coordinates';
-import type { BorderLandmark } from './landmarks';
+import type { BorderLandmark } from './tables';
 
 /** One pass per radius: the first ones move whole stretches, the last ones fit the landmarks. */
 const PASS_RADII_KM = [8, 7, 6, 5, 4, 3];

@@ -1,4 +1,4 @@
-import { ZONE_DISTRICT_IDS } from '../../../src/sources/lowerAustria/zones.js';
+import { ZONES } from '../../../src/sources/lowerAustria/zones.js';
 import { formatViennaTime } from '../../../src/time/vienna.js';
 import type { ScenarioName } from '../scenarios.js';
 import { getLocationName, type SimulatedIncident } from '../simulatedIncident.js';
@@ -34,8 +34,8 @@ function renderCommonFields(incident: SimulatedIncident): object {
 }
 
 function renderRow(incident: SimulatedIncident): object {
-  const zone = [...ZONE_DISTRICT_IDS].find(([, ids]) => ids.includes(incident.districtId ?? ''));
-  return { ...renderCommonFields(incident), i: createDetailToken(incident), b: zone?.[0] ?? '' };
+  const zone = ZONES.find(({ districtIds }) => districtIds.includes(incident.districtId ?? ''));
+  return { ...renderCommonFields(incident), i: createDetailToken(incident), b: zone?.code ?? '' };
 }
 
 /** The `Dispo` array of a detail response: each department and one of its vehicles. */

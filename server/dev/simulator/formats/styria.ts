@@ -19,7 +19,7 @@ const TYPES: Record<ScenarioName, [type: string, kind: string]> = {
   rescue: ['T10-Verkehrsunfall mit eingeklemmter Person', 'Technischer Einsatz'],
   animalRescue: ['T08-Tierrettung', 'Technischer Einsatz'],
   hazmat: ['T17-Schadstoffaustritt', 'Technischer Einsatz'],
-  fireWatch: ['B01-Brandsicherheitswache', 'Brandeinsatz'],
+  fireWatch: ['Brandsicherheitswache', ''],
   drill: ['Übung', ''],
   uncertainDrill: ['Abschnittsübung', ''],
 };

@@ -7,14 +7,13 @@ import {
   optionalFlag,
   optionalNumber,
   optionalText,
-  requiredText,
   textList,
 } from '../shared/fields.js';
 import { listDistrictIds, resolveLocation } from '../shared/location.js';
 import { mergeRepeatedIds } from '../shared/mergeRepeatedIds.js';
 import { createPlausibleInstant } from '../shared/publishedTime.js';
 import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
-import { findTypeRule } from '../shared/typeRules.js';
+import { DEFAULT_LABEL, findTypeRule } from '../shared/typeRules.js';
 import { SourceError } from '../sourceError.js';
 import { AREA_DISTRICT_IDS } from './districts.js';
 import { TYPE_RULES } from './typeRules.js';
@@ -25,7 +24,7 @@ const unixTime = optionalNumber.transform((seconds) => (seconds ?? 0) * 1000);
 const envelopeSchema = z.object({ operations: z.array(z.unknown()) });
 
 const rowSchema = z.object({
-  id: requiredText,
+  id: optionalText,
   code: optionalCode,
   place_of_operation: optionalText,
   district: optionalCode,
@@ -42,6 +41,7 @@ function convertRow(
   reportWarning: WarningReporter,
 ): ReportedIncident | null {
   if (row.info || row.code === 'INFO') return null;
+  if (row.id === null) throw new SourceError('`id` is missing or invalid');
   const alarmAt = createPlausibleInstant(row.start_time, fetchedAt);
   if (!alarmAt) throw new SourceError('`start_time` is no plausible time');
   const rule = findTypeRule(TYPE_RULES, row, reportWarning);
@@ -52,7 +52,7 @@ function convertRow(
     sourceId: row.id,
     type: rule?.type ?? 'other',
     typeCode: row.code,
-    typeText: rule?.label ? `${row.code} ${rule.label}` : row.code,
+    typeText: rule?.label ? `${row.code} ${rule.label}` : (row.code ?? DEFAULT_LABEL),
     ...detectDrill([row.code]),
     ...location,
     status: row.end_time > 0 ? 'ended' : 'active',

@@ -3,7 +3,7 @@ import type { Department } from '../../departments/schemas.js';
 import { createSlug, stripDepartmentPrefix } from '../../text/names.js';
 import type { DirectoryEntry } from '../adapter.js';
 import { createDepartment, deduplicateDepartments } from '../shared/departments.js';
-import { createOptionalObjectSchema, optionalText } from '../shared/fields.js';
+import { createListSchema, createOptionalObjectSchema, optionalText } from '../shared/fields.js';
 import { parseEnvelope } from '../shared/rows.js';
 import { SourceError } from '../sourceError.js';
 import { MUNICIPALITY_NAMESAKES, REPEATED_NAME_ZONES } from './repeatedNames.js';
@@ -14,20 +14,40 @@ const DEPARTMENT_SUFFIX = / ?\((FF|FW|Feuerwehr)\)$/i;
 /** Any other text in parentheses marks a vehicle, except for a platoon such as "(1. Zug)". */
 const VEHICLE_MARKER = /\((?!\d\. ?Zug\))/i;
 
+const unitListSchema = createListSchema(createOptionalObjectSchema({ n: optionalText }));
+
 const detailSchema = z
-  .object({
-    n: optionalText,
-    Dispo: z
-      .array(createOptionalObjectSchema({ n: optionalText }))
-      .nullable()
-      .catch(null),
-  })
-  // Without either field the body is an error message, not an incident without units.
-  .refine((detail) => detail.Dispo !== null || detail.n !== null, { path: ['Dispo'] });
+  .object({ n: optionalText, Dispo: unitListSchema.nullable().default(null) })
+  // A body with neither is an error message, not an incident without units.
+  .refine(({ n, Dispo }) => n !== null || Dispo !== null, { path: ['Dispo'] });
 
 /** A spreadsheet drops the leading zero of a six-digit `unitNumber`. */
-function getUnitZone(unitNumber: string): Zone | null {
+function getUnitZone(unitNumber = ''): Zone | null {
   return parseZone(unitNumber.slice(0, unitNumber.length === 5 ? 1 : 2));
+}
+
+/**
+ * Selects among the zones that have a department of some name: the incident's own zone, else the
+ * only such zone, else the only one that borders on it.
+ */
+function inferHomeZone(namesakeCodes: string[], incidentZone: Zone | null): Zone | null {
+  if (incidentZone && namesakeCodes.includes(incidentZone.code)) return incidentZone;
+  const [code = null, ...otherCodes] =
+    namesakeCodes.length === 1
+      ? namesakeCodes
+      : namesakeCodes.filter((namesakeCode) => incidentZone?.neighborCodes.includes(namesakeCode));
+  return otherCodes.length === 0 ? parseZone(code) : null;
+}
+
+/** Without `homeZone` the department is attributed to none of its namesakes. */
+function createRepeatedNameDepartment(name: string, homeZone: Zone | null): Department | null {
+  return createDepartment({
+    stateCode: 'NO',
+    name,
+    key: homeZone && `${homeZone.code} ${name}`,
+    // No repeated name belongs to a statutory city, so the zone's first district applies.
+    districtId: homeZone?.districtIds[0],
+  });
 }
 
 /** Returns null for a vehicle. `homeZone` is the unit's own zone, where its number is known. */
@@ -40,21 +60,17 @@ function parseUnit(
   );
   if (VEHICLE_MARKER.test(name)) return null;
 
-  const zone = homeZone ?? incidentZone;
-  const zoneDistrictIds = zone?.districtIds ?? [];
   const slug = createSlug(name);
-  const namesakeZones = REPEATED_NAME_ZONES.get(slug);
-  if (namesakeZones && zone !== null) {
-    // No repeated name belongs to a statutory city, so the zone's first district applies.
-    const isZoneCertain = homeZone !== null || namesakeZones.includes(zone.code);
-    const districtId = isZoneCertain ? zoneDistrictIds[0] : null;
-    return createDepartment({ stateCode: 'NO', name, key: `${zone.code} ${name}`, districtId });
+  const namesakeCodes = REPEATED_NAME_ZONES.get(slug);
+  if (namesakeCodes) {
+    const zone = homeZone ?? inferHomeZone(namesakeCodes, incidentZone);
+    return createRepeatedNameDepartment(name, zone);
   }
-  const districtId = homeZone !== null && zoneDistrictIds.length === 1 ? zoneDistrictIds[0] : null;
+  const zoneDistrictIds = (homeZone ?? incidentZone)?.districtIds;
   return createDepartment({
     stateCode: 'NO',
     name,
-    districtId,
+    districtId: homeZone?.districtIds.length === 1 ? homeZone.districtIds[0] : null,
     incidentDistrictIds: MUNICIPALITY_NAMESAKES.has(slug) ? [] : zoneDistrictIds,
   });
 }
@@ -65,14 +81,14 @@ export function parseDetail(body: string, incidentZone: Zone | null): Department
   const unitNames = units.map((unit) => unit.n).filter((unitName) => unitName !== null);
   return deduplicateDepartments(
     unitNames.map((unitName) => {
-      const homeZone = getUnitZone(UNIT_NUMBER.exec(unitName)?.[0] ?? '');
+      const homeZone = getUnitZone(UNIT_NUMBER.exec(unitName)?.[0]);
       return parseUnit(unitName, { homeZone, incidentZone });
     }),
   );
 }
 
 export function parseDirectoryEntry({ name, number }: DirectoryEntry): Department | null {
-  const homeZone = getUnitZone(number ?? UNIT_NUMBER.exec(name)?.[0] ?? '');
+  const homeZone = getUnitZone(number ?? UNIT_NUMBER.exec(name)?.[0]);
   const department = parseUnit(name, { homeZone, incidentZone: null });
   if (department && homeZone === null && REPEATED_NAME_ZONES.has(createSlug(department.name))) {
     throw new SourceError('several departments have this name, so `number` must give the zone');

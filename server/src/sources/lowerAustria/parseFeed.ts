@@ -52,7 +52,7 @@ function locateRow(row: Row): IncidentLocation {
   const districtIds = row.zone?.districtIds ?? [];
   return hasTestLocation(row)
     ? { ...resolveLocation(null, 'NO', districtIds), locationText: row.location }
-    : resolveLocation(row.location, 'NO', districtIds);
+    : resolveLocation(row.location, 'NO', districtIds, { resolvesVillages: true });
 }
 
 function convertRow(

@@ -1,16 +1,15 @@
-import { FIRE_WATCH, type TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../shared/typeRules.js';
 
-const RESCUE =
-  /rettung(?!sdienst)|personensuche|person in notlage|eingekl|treibende person|tier im wasser/i;
+const RESCUE = /rettung|personensuche|person in notlage|eingekl/i;
 
-/** The letters of a code are the kind of event; the digit is its severity. */
+/** The leading letters of a code are the kind of event; the digit is its severity. */
 export const TYPE_RULES: TypeRule[] = [
-  { code: /^B\d*$/, text: FIRE_WATCH, type: 'other' },
-  { code: /^B\d*$/, type: 'fire' },
-  { code: /^T\d*$/, text: RESCUE, type: 'rescue' },
-  { code: /^T\d*$/, type: 'technical' },
-  { code: /^S\d*$/, type: 'hazmat' },
-  { code: /^U\d*$/, type: 'other', isDrill: true },
+  { code: /^B(?!\p{L})/u, text: /brandsicherheitswache/i, type: 'other' },
+  { code: /^B(?!\p{L})/u, type: 'fire' },
+  { code: /^T(?!\p{L})/u, text: RESCUE, type: 'rescue' },
+  { code: /^T(?!\p{L})/u, type: 'technical' },
+  { code: /^S(?!\p{L})/u, type: 'hazmat' },
+  { code: /^U(?!\p{L})/u, type: 'other', isDrill: true },
   // Support for others, special services, duty trips and system tests, civil protection signals.
-  { code: /^(SOF|SD|D|Z)\d*$/, type: 'other' },
+  { code: /^(SOF|SD|D|Z)(?!\p{L})/u, type: 'other' },
 ];

@@ -1,12 +1,12 @@
 import type { Department } from '../../departments/schemas.js';
 import { findMunicipality } from '../../geo/settlements.js';
 import type { StateCode } from '../../states/states.js';
-import { createSlug, stripDepartmentPrefix } from '../../text/names.js';
+import { createSlug, splitWords, stripDepartmentPrefix } from '../../text/names.js';
 import type { DirectoryEntry } from '../adapter.js';
 import { SourceError } from '../sourceError.js';
 
 const MAX_ID_LENGTH = 64;
-const MAX_DEPARTMENTS_PER_INCIDENT = 200;
+const GENERIC_WORDS = new Set(['ff', 'fw', 'freiwillige', 'feuerwehr', 'florian']);
 
 interface DepartmentIdentity {
   stateCode: StateCode;
@@ -22,7 +22,7 @@ interface DepartmentIdentity {
 /**
  * Favorites and links contain the department id, so its derivation must never change. The
  * municipality is set only if the department bears the full name of one in the given districts.
- * Returns null if the name or key has no letter or digit.
+ * Returns null if the name or key identifies nothing, such as "-" or a prefix alone.
  */
 export function createDepartment({
   stateCode,
@@ -33,7 +33,7 @@ export function createDepartment({
 }: DepartmentIdentity): Department | null {
   const unprefixedName = stripDepartmentPrefix(name);
   const slug = createSlug(key ?? unprefixedName);
-  if (slug === '' || createSlug(name) === '') return null;
+  if (slug === '' || splitWords(name).every((word) => GENERIC_WORDS.has(word))) return null;
   const seat = findMunicipality(unprefixedName, districtId ? [districtId] : incidentDistrictIds);
   return {
     id: `${stateCode.toLowerCase()}-${slug}`.slice(0, MAX_ID_LENGTH),
@@ -54,18 +54,15 @@ export function createNamedDepartment(
   return createDepartment({ stateCode, name, incidentDistrictIds });
 }
 
-/** Retains the first department with each id, up to `maxCount` departments. */
-export function deduplicateDepartments(
-  departments: (Department | null)[],
-  maxCount = MAX_DEPARTMENTS_PER_INCIDENT,
-): Department[] {
+/** Retains the first department with each id. */
+export function deduplicateDepartments(departments: (Department | null)[]): Department[] {
   const departmentsById = new Map<string, Department>();
   for (const department of departments) {
     if (department && !departmentsById.has(department.id)) {
       departmentsById.set(department.id, department);
     }
   }
-  return [...departmentsById.values()].slice(0, maxCount);
+  return [...departmentsById.values()];
 }
 
 /** For states whose department ids derive from the number. */

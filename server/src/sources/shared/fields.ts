@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { cleanText } from '../../text/cleanText.js';
 
+/** Checked before the entries are read, which bounds the parsing time of a row. */
+const MAX_LIST_LENGTH = 1000;
 const DECIMAL_NUMBER = /^[+-]?\d+(\.\d+)?$/;
 
 function readText(value: unknown): string | null {
@@ -27,11 +29,16 @@ export const optionalFlag = z
   .optional()
   .transform((value) => value === true || /^(true|1)$/i.test(readText(value) ?? ''));
 
-/** The non-blank texts of an array. Anything but an array gives an empty list. */
-export const textList = z
-  .array(optionalText)
-  .catch([])
-  .transform((texts) => texts.filter((text) => text !== null));
+/** A list within a row. Anything but an array is read as an empty one. */
+export function createListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  const listSchema = z.array(z.unknown());
+  return listSchema.catch([]).pipe(listSchema.max(MAX_LIST_LENGTH)).pipe(z.array(entrySchema));
+}
+
+/** The non-blank texts of a list. */
+export const textList = createListSchema(optionalText).transform((texts) =>
+  texts.filter((text) => text !== null),
+);
 
 /** A nested object of optional fields. Anything but an object is read as an empty one. */
 export function createOptionalObjectSchema<Shape extends z.ZodRawShape>(
@@ -43,5 +50,5 @@ export function createOptionalObjectSchema<Shape extends z.ZodRawShape>(
 
 /** A GeoJSON point geometry. */
 export const optionalPointGeometry = createOptionalObjectSchema({
-  coordinates: z.array(optionalNumber).catch([]),
+  coordinates: createListSchema(optionalNumber),
 }).transform(({ coordinates: [lon = null, lat = null] }) => ({ lat, lon }));

@@ -1,10 +1,4 @@
-import { getDistrictIds } from '../../geo/districts.js';
-import {
-  findLocalSettlement,
-  findMunicipality,
-  findSettlement,
-  type Settlement,
-} from '../../geo/settlements.js';
+import { resolveSettlement } from '../../geo/settlements.js';
 import type { StateCode } from '../../states/states.js';
 import type { IncidentLocation } from '../adapter.js';
 import { classifyLocationName, type LocationName } from './locationName.js';
@@ -46,31 +40,21 @@ export function createLocation(
   };
 }
 
-/** A municipality's whole name counts anywhere in the state, other names only within the zone. */
-function findPublishedSettlement(
-  name: string,
-  stateCode: StateCode,
-  zoneDistrictIds: string[],
-): Settlement | null {
-  const stateDistrictIds = getDistrictIds(stateCode);
-  if (zoneDistrictIds.length === 0) return findSettlement(name, stateDistrictIds);
-  return findMunicipality(name, stateDistrictIds) ?? findLocalSettlement(name, zoneDistrictIds);
-}
-
-/** `zoneDistrictIds` are the districts of the source's area code, or empty without one. */
+/** `areaDistrictIds` are the districts of the source's area code, or empty without one. */
 export function resolveLocation(
   publishedName: string | null,
   stateCode: StateCode,
-  zoneDistrictIds: string[],
+  areaDistrictIds: string[],
+  { resolvesVillages = false } = {},
 ): IncidentLocation {
   const name = classifyLocationName(publishedName);
   const settlement =
-    name.municipality && findPublishedSettlement(name.municipality, stateCode, zoneDistrictIds);
-  if (settlement) {
+    name.municipality && resolveSettlement(name.municipality, stateCode, areaDistrictIds);
+  if (settlement && (resolvesVillages || !settlement.isVillage)) {
     const { municipality, districtId } = settlement;
     return createLocation({ municipality, locationText: null }, districtId, settlement);
   }
-  const [districtId = null, ...otherDistrictIds] = zoneDistrictIds;
+  const [districtId = null, ...otherDistrictIds] = areaDistrictIds;
   return createLocation(name, otherDistrictIds.length === 0 ? districtId : null, null);
 }
 

@@ -6,34 +6,51 @@ const NO_NAME: LocationName = { municipality: null, locationText: null };
 
 const PLACEHOLDER = /^(\P{L}*|none|null|unbekannt)$/iu;
 
-const NON_SETTLEMENT_PATTERNS = [
-  // "FR Wien" (Fahrtrichtung) is a motorway direction, not a location in or near Vienna.
-  /^(FR|Fahrtrichtung|Richtung)[ .]/i,
-  /^[ABLS] ?\d/i,
-  /^Bezirk /i,
-  /^(Nieder|Ober)österreich$|^(Steiermark|Tirol|Vorarlberg|Burgenland)$/i,
-  /autobahn|schnellstra(ß|ss)e|tunnel|^(flughafen|industrie\S+|IZ|shopping) /i,
+const ROAD_NUMBER = /^[ABLS][ -]?\d+/i;
+
+const STREET_PATTERNS = [
+  // "Weinstraße" ends the names of municipalities; the other exceptions are long-distance roads.
+  /(?<!wein|schnell|bundes|landes)str(aße|asse|\.)(?!\p{L})/iu,
+  /(gasse|allee|hauptplatz|marktplatz|kirchenplatz)(?!\p{L})/iu,
+  // These words also occur in village names, so they denote a street only before a number.
+  /(weg|platz|ring|zeile) ?\d/i,
+  /^ ?(am|an der|auf der|im|in der|zum|zur) .*\d/i,
 ];
 
-const POSTAL_CODE = /^\d{4} /;
+const NON_SETTLEMENT_PATTERNS = [
+  // "FR Wien" (Fahrtrichtung) is a motorway direction, not a location in or near Vienna.
+  /(^|[ (])(FR|Fahrtrichtung|Richtung)(?!\p{L})/iu,
+  ROAD_NUMBER,
+  /^(Bezirk|Bez\.) /i,
+  /^(Nieder|Ober)österreich$|^(Steiermark|Tirol|Vorarlberg|Burgenland)$/i,
+  /autobahn|(schnell|bundes|landes)str|tunnel|^(flughafen|industrie\S+|IZ|shopping) /i,
+];
+
+const POSTAL_CODE = /(?<=^|, )(A-)?\d{4} /;
 const HOUSE_NUMBER = /[ ,]*(Nr\.? ?)?\d.*$/i;
-/** "Weinstraße" ends the names of municipalities. */
-const STREET = /((?<!wein)stra(ß|ss)e|str\.|gasse)$/i;
-/** These endings also occur in village names, so they denote a street only before a number. */
-const NUMBERED_STREET = /(weg|platz|ring|allee|zeile) ?\d/i;
+/** Unlike `HOUSE_NUMBER`, it spares the numbers of roads and kilometers: "B 17", "A2 km 31". */
+const FINAL_HOUSE_NUMBER = /(?<=\p{L}{3}) (Nr\.? ?)?\d\S*$/iu;
+
+/** Reduces "7122 Gols, Hauptstraße 5" to "Gols", and "B17 Triester Straße 12" to "B17". */
+function removeAddressParts(publishedName: string): string {
+  const text = publishedName.replace(POSTAL_CODE, '');
+  const remainder = text
+    .split(',')
+    .filter((part) => !STREET_PATTERNS.some((pattern) => pattern.test(part)))
+    .join(',')
+    .trim();
+  return remainder || (ROAD_NUMBER.exec(text)?.[0] ?? '');
+}
 
 /**
  * Separates a possible settlement name from other published locations, which must not be
  * geocoded. Discards placeholders, streets and house numbers.
  */
 export function classifyLocationName(publishedName: string | null): LocationName {
-  if (publishedName === null) return NO_NAME;
-  if (NON_SETTLEMENT_PATTERNS.some((pattern) => pattern.test(publishedName))) {
-    return { municipality: null, locationText: publishedName };
+  const text = removeAddressParts(publishedName ?? '');
+  if (NON_SETTLEMENT_PATTERNS.some((pattern) => pattern.test(text))) {
+    return { municipality: null, locationText: text.replace(FINAL_HOUSE_NUMBER, '') };
   }
-  const name = publishedName.replace(POSTAL_CODE, '').replace(HOUSE_NUMBER, '');
-  if (PLACEHOLDER.test(name) || STREET.test(name) || NUMBERED_STREET.test(publishedName)) {
-    return NO_NAME;
-  }
-  return { municipality: name, locationText: null };
+  const name = text.replace(HOUSE_NUMBER, '');
+  return PLACEHOLDER.test(name) ? NO_NAME : { municipality: name, locationText: null };
 }

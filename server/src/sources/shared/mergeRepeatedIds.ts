@@ -1,19 +1,23 @@
 import type { ReportedIncident } from '../adapter.js';
 import { deduplicateDepartments } from './departments.js';
+import { groupBy } from './groupBy.js';
 import { getAlarmSortKey } from './publishedTime.js';
 
-function mergeRows<Row extends ReportedIncident>(first: Row, second: Row): Row {
-  const earliestRow =
-    getAlarmSortKey(second.alarmTime) < getAlarmSortKey(first.alarmTime) ? second : first;
-  const lastEndedRow = Number(second.endedAt) > Number(first.endedAt) ? second : first;
-  const isActive = first.status === 'active' || second.status === 'active';
+function mergeRows<Row extends ReportedIncident>(rows: [Row, ...Row[]]): Row {
+  const earliestRow = rows.reduce((earliest, row) =>
+    getAlarmSortKey(row.alarmTime) < getAlarmSortKey(earliest.alarmTime) ? row : earliest,
+  );
+  const lastEndedRow = rows.reduce((last, row) =>
+    Number(row.endedAt) > Number(last.endedAt) ? row : last,
+  );
+  const isActive = rows.some((row) => row.status === 'active');
   return {
     ...earliestRow,
     status: isActive ? 'active' : 'ended',
     endedAt: isActive ? null : lastEndedRow.endedAt,
     departments:
-      first.departments &&
-      deduplicateDepartments([...first.departments, ...(second.departments ?? [])]),
+      earliestRow.departments &&
+      deduplicateDepartments(rows.flatMap((row) => row.departments ?? [])),
   };
 }
 
@@ -22,10 +26,5 @@ function mergeRows<Row extends ReportedIncident>(first: Row, second: Row): Row {
  * alarm time, the departments of all rows, and active while any row is.
  */
 export function mergeRepeatedIds<Row extends ReportedIncident>(rows: Row[]): Row[] {
-  const incidents = new Map<string, Row>();
-  for (const row of rows) {
-    const incident = incidents.get(row.sourceId);
-    incidents.set(row.sourceId, incident ? mergeRows(incident, row) : row);
-  }
-  return [...incidents.values()];
+  return [...groupBy(rows, (row) => row.sourceId).values()].map(mergeRows);
 }

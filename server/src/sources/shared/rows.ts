@@ -2,14 +2,18 @@ import type { z } from 'zod';
 import type { Feed, ReportedIncident } from '../adapter.js';
 import { SourceError } from '../sourceError.js';
 
-/** Bounds the time for which parsing blocks the event loop. */
+/** These limits bound the time for which parsing blocks the event loop. */
 const MAX_ROW_COUNT = 20_000;
+const MAX_DEPARTMENT_COUNT = 100_000;
+
 const MAX_WARNING_COUNT = 50;
 
 export type WarningReporter = (message: string) => void;
 
 function describeInvalidField(error: z.ZodError): string {
-  const path = error.issues[0]?.path.join('.');
+  const [issue] = error.issues;
+  const path = issue?.path.join('.');
+  if (issue?.code === 'too_big') return `\`${path}\` exceeds ${issue.maximum} entries`;
   return path ? `\`${path}\` is missing or invalid` : 'it is not a JSON object';
 }
 
@@ -29,7 +33,7 @@ export function parseEnvelope<Envelope>(body: string, schema: z.ZodType<Envelope
 /**
  * Validates each row with `schema` and converts it. `convertRow` returns null for a valid row that
  * is no incident, and throws `SourceError` to have an unusable row skipped with a warning.
- * Throws `SourceError` if there are rows and all of them are unusable.
+ * Throws `SourceError` if there are unusable rows and no incident.
  */
 export function parseRows<Row, Incident extends ReportedIncident>(
   rows: unknown[],
@@ -40,6 +44,7 @@ export function parseRows<Row, Incident extends ReportedIncident>(
   const incidents: Incident[] = [];
   const warnings: string[] = [];
   let skippedRowCount = 0;
+  let departmentCount = 0;
 
   for (const [index, row] of rows.entries()) {
     const reportWarning: WarningReporter = (message) => {
@@ -50,14 +55,18 @@ export function parseRows<Row, Incident extends ReportedIncident>(
       if (!result.success) throw new SourceError(describeInvalidField(result.error));
       const incident = convertRow(result.data, reportWarning);
       if (incident) incidents.push(incident);
+      departmentCount += incident?.departments?.length ?? 0;
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       skippedRowCount += 1;
       reportWarning(`was skipped: ${error.message}`);
     }
+    if (departmentCount > MAX_DEPARTMENT_COUNT) {
+      throw new SourceError(`Response exceeds ${MAX_DEPARTMENT_COUNT} departments`);
+    }
   }
 
-  if (rows.length > 0 && skippedRowCount === rows.length) {
+  if (skippedRowCount > 0 && incidents.length === 0) {
     throw new SourceError(`Response has no usable row. ${warnings[0]}`);
   }
   return { incidents, warnings, skippedRowCount };

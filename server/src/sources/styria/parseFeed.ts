@@ -17,11 +17,11 @@ import { SourceError } from '../sourceError.js';
 import { normalizeNumber, parseDepartment } from './departments.js';
 import { AREA_DISTRICT_IDS } from './districts.js';
 import { assignSourceIds } from './sourceIds.js';
-import { TYPE_RULES, TYPES_BY_CLASS } from './typeRules.js';
+import { TYPE_RULES } from './typeRules.js';
 
 const STATE_BOUNDS = { south: 46.5, north: 47.9, west: 13.4, east: 16.3 };
 /** The "T03V" of "T03V-VU mit Verletzten". */
-const TYPE_CODE = /^[A-Z]\d{2}[A-Z]?(?= ?-|$)/;
+const TYPE_CODE = /^[A-Z]\d{2}[A-Z]?\b/;
 const ENDED_DEPARTMENT_COUNT = /^(ABGESCHLOSSEN|0)$/;
 
 const envelopeSchema = z.object({ features: z.array(z.unknown()) });
@@ -47,9 +47,9 @@ function classifyRow(
 ): IncidentClassification {
   const code = Typ?.toUpperCase().match(TYPE_CODE)?.[0] ?? null;
   const hasLabel = /\p{L}/u.test(Typ?.slice(code?.length) ?? '');
-  const rule = findTypeRule(TYPE_RULES, { code, text: Typ }, reportWarning);
+  const rule = findTypeRule(TYPE_RULES, { code, category: Art }, reportWarning);
   return {
-    type: rule?.type ?? TYPES_BY_CLASS.get(Art?.toUpperCase()) ?? 'other',
+    type: rule?.type ?? 'other',
     typeCode: code,
     typeText: hasLabel ? Typ : (Art ?? code),
     ...detectDrill([Typ, Art]),

@@ -1,4 +1,5 @@
 import type { ReportedIncident } from '../adapter.js';
+import { groupBy } from '../shared/groupBy.js';
 
 // The source has no incident ids. A source id is a key made of the row's constant fields, plus an
 // occurrence index that distinguishes incidents with equal keys: "<key>#<index>".
@@ -11,17 +12,17 @@ function getOccurrenceIndex({ sourceId }: IdentifiedIncident): number {
   return Number(OCCURRENCE_SUFFIX.exec(sourceId)?.[1]);
 }
 
-function groupByKey<Incident extends IdentifiedIncident>(
-  incidents: Incident[],
-): Map<string, Incident[]> {
-  const groups = new Map<string, Incident[]>();
-  for (const incident of incidents) {
-    const key = incident.sourceId.replace(OCCURRENCE_SUFFIX, '');
-    const group = groups.get(key) ?? [];
-    group.push(incident);
-    groups.set(key, group);
-  }
-  return groups;
+function getKey({ sourceId }: IdentifiedIncident): string {
+  return sourceId.replace(OCCURRENCE_SUFFIX, '');
+}
+
+/** The `count` highest occurrence indexes of `incidents`, in ascending order. */
+function listHighestIndexes(incidents: IdentifiedIncident[], count: number): number[] {
+  return incidents
+    .map(getOccurrenceIndex)
+    .sort((a, b) => b - a)
+    .slice(0, count)
+    .reverse();
 }
 
 /** Pairs the rows of one key with occurrence indexes. */
@@ -29,23 +30,27 @@ function assignOccurrenceIndexes(
   rows: ReportedIncident[],
   storedIncidents: IdentifiedIncident[],
 ): [ReportedIncident, number][] {
-  const activeRows = rows.filter((row) => row.status === 'active');
-  const endedRows = rows.filter((row) => row.status === 'ended');
-  const newestFirst = storedIncidents.toSorted(
-    (a, b) => getOccurrenceIndex(b) - getOccurrenceIndex(a),
+  // Rows with one key can differ in their label, which must not depend on the order of the feed.
+  const sortedRows = rows.toSorted((a, b) =>
+    (a.typeText ?? '').localeCompare(b.typeText ?? '', 'de'),
   );
-  const storedIndexes = newestFirst.map(getOccurrenceIndex);
+  const activeRows = sortedRows.filter((row) => row.status === 'active');
+  const endedRows = sortedRows.filter((row) => row.status === 'ended');
 
   // An active row never takes the index of an ended incident: it is a further occurrence.
-  const activeIndexes = newestFirst
-    .filter((stored) => stored.status === 'active')
-    .slice(0, activeRows.length)
-    .map(getOccurrenceIndex);
-  const remainingIndexes = storedIndexes.filter((index) => !activeIndexes.includes(index));
-  let highestIndex = storedIndexes[0] ?? 0;
+  const activeIndexes = listHighestIndexes(
+    storedIncidents.filter((stored) => stored.status === 'active'),
+    activeRows.length,
+  );
+  const takenIndexes = new Set(activeIndexes);
+  const endedIndexes = listHighestIndexes(
+    storedIncidents.filter((stored) => !takenIndexes.has(getOccurrenceIndex(stored))),
+    endedRows.length,
+  );
+  let [highestIndex = 0] = listHighestIndexes(storedIncidents, 1);
 
   return [...endedRows, ...activeRows].map((row) => {
-    const availableIndexes = row.status === 'active' ? activeIndexes : remainingIndexes;
+    const availableIndexes = row.status === 'active' ? activeIndexes : endedIndexes;
     return [row, availableIndexes.shift() ?? ++highestIndex];
   });
 }
@@ -55,9 +60,9 @@ export function assignSourceIds(
   rows: ReportedIncident[],
   storedIncidents: IdentifiedIncident[],
 ): ReportedIncident[] {
-  const storedGroups = groupByKey(storedIncidents);
+  const storedGroups = groupBy(storedIncidents, getKey);
   const sourceIds = new Map<ReportedIncident, string>();
-  for (const [key, group] of groupByKey(rows)) {
+  for (const [key, group] of groupBy(rows, getKey)) {
     for (const [row, index] of assignOccurrenceIndexes(group, storedGroups.get(key) ?? [])) {
       sourceIds.set(row, `${key}#${index}`);
     }

@@ -2,9 +2,9 @@ import type { Department } from '../../departments/schemas.js';
 import type { DirectoryEntry } from '../adapter.js';
 import { createDepartment } from '../shared/departments.js';
 
-/** The radio call sign of a fire station and the names of alerting channels. */
+/** The radio call sign of a fire station and the names of alerting channels, but not a saint. */
 const RESOURCE_SUFFIXES =
-  /( (Florian|SMS|Sammelruf|Kommando|Kleineinsatz|Sirenen|Schleife ?\d+))+$/i;
+  /(?<!\bSt\.|\bSankt)( (Florian|SMS|Sammelruf|Kommando|Kleineinsatz|Sirenen|Schleife ?\d+))+$/i;
 
 /** The name retains its prefix, which distinguishes volunteer, city and company departments. */
 export function parseDepartment(

@@ -1,28 +1,28 @@
-import { createSlug } from '../../text/names.js';
+import { getDistrictIds, getDistrictName } from '../../geo/districts.js';
+import { foldName } from '../../text/names.js';
 import type { IncidentLocation } from '../adapter.js';
 import { createLocation, resolveLocation } from '../shared/location.js';
 
-/** By the slug of a `CITY` that names only a district. */
-const DISTRICT_IDS = new Map([
-  ['bezirk-innsbruck-stadt', '701'],
-  ['bezirk-imst', '702'],
-  ['bezirk-innsbruck-land', '703'],
-  ['bezirk-kitzbuehel', '704'],
-  ['bezirk-kufstein', '705'],
-  ['bezirk-landeck', '706'],
-  ['bezirk-lienz', '707'],
-  ['bezirk-reutte', '708'],
-  ['bezirk-schwaz', '709'],
-]);
+/** By the folded form of a `CITY` that names only a district. */
+const DISTRICT_IDS = new Map(
+  getDistrictIds('T').map((id) => [foldName(`Bezirk ${getDistrictName(id)}`), id]),
+);
 
-/** All other ranges of postal codes cross district borders. */
+/** The districts that a range of postal codes can reach. Only the last two have a single one. */
+const POSTAL_AREAS = [
+  { postalCodes: /^6[01]\d\d$/, districtIds: ['701', '702', '703', '709'] },
+  { postalCodes: /^6[23]\d\d$/, districtIds: ['704', '705', '709'] },
+  { postalCodes: /^6[45]\d\d$/, districtIds: ['702', '703', '706'] },
+  { postalCodes: /^66\d\d$/, districtIds: ['708'] },
+  { postalCodes: /^99\d\d$/, districtIds: ['707'] },
+];
+
 function getPostalDistrictIds(postalCode: string): string[] {
-  if (/^99\d\d$/.test(postalCode)) return ['707'];
-  return /^66\d\d$/.test(postalCode) ? ['708'] : [];
+  return POSTAL_AREAS.find(({ postalCodes }) => postalCodes.test(postalCode))?.districtIds ?? [];
 }
 
 export function resolveCity(city: string | null, postalCode: string | null): IncidentLocation {
-  const districtId = DISTRICT_IDS.get(createSlug(city ?? ''));
+  const districtId = DISTRICT_IDS.get(foldName(city ?? ''));
   return districtId
     ? createLocation({ municipality: null, locationText: city }, districtId, null)
     : resolveLocation(city, 'T', getPostalDistrictIds(postalCode ?? ''));

@@ -6,7 +6,7 @@ import { listDistrictIds } from '../shared/location.js';
 import { mergeRepeatedIds } from '../shared/mergeRepeatedIds.js';
 import { parseLocalAlarmTime } from '../shared/publishedTime.js';
 import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
-import { findTypeRule } from '../shared/typeRules.js';
+import { DEFAULT_LABEL, findTypeRule } from '../shared/typeRules.js';
 import { parseDepartment } from './departments.js';
 import { resolveCity } from './location.js';
 import { TYPE_RULES } from './typeRules.js';
@@ -48,7 +48,7 @@ function classifyRow(row: Row, reportWarning: WarningReporter): IncidentClassifi
   return {
     type: rule?.type ?? 'other',
     typeCode: code,
-    typeText: rule?.label ?? (code && `Einsatz (${code})`),
+    typeText: rule?.label ?? (code ? `${DEFAULT_LABEL} (${code})` : DEFAULT_LABEL),
     ...detectDrill([row.NAMEEVENTTYPE, row.INFO], rule?.isDrill),
   };
 }

@@ -10,6 +10,7 @@ import type {
 import { deduplicateDepartments } from '../shared/departments.js';
 import { detectDrill } from '../shared/drills.js';
 import {
+  createListSchema,
   createOptionalObjectSchema,
   optionalCode,
   optionalFlag,
@@ -31,17 +32,20 @@ import { TYPE_RULES } from './typeRules.js';
 const STATE_BOUNDS = { south: 47.3, north: 48.9, west: 12.6, east: 15.1 };
 /** The "T0" of "T0-SICH-BAUM-U". */
 const SHORT_CODE = /^[A-Z]\d(?=-)/;
+/** Redundant, and Luxon rejects a timestamp whose weekday does not match its date. */
+const WEEKDAY = /^[A-Za-z]+, /;
 
 /** The source writes a list as an object with the keys "0", "1" and so on. */
-const indexedListSchema = z.union([
-  z.array(z.unknown()),
-  z.record(z.string(), z.unknown()).transform((entries) => Object.values(entries)),
-]);
+function readIndexedList(value: unknown): unknown {
+  return typeof value === 'object' && value !== null ? Object.values(value) : value;
+}
+
+const departmentSchema = createOptionalObjectSchema({ fwnr: optionalText, fwname: optionalText });
 
 const envelopeSchema = z.object({
   webext2: optionalFlag.pipe(z.literal(true)),
   pubDate: optionalText,
-  einsaetze: indexedListSchema.nullish(),
+  einsaetze: z.preprocess(readIndexedList, z.array(z.unknown())).nullish(),
 });
 
 const rowSchema = z.object({
@@ -57,25 +61,24 @@ const rowSchema = z.object({
     adresse: createOptionalObjectSchema({ emun: optionalText }),
     wgs84: createOptionalObjectSchema({ lat: optionalNumber, lng: optionalNumber }),
     bezirk: createOptionalObjectSchema({ id: optionalNumber }),
-    feuerwehrenarray: indexedListSchema
-      .catch([])
-      .pipe(z.array(createOptionalObjectSchema({ fwnr: optionalText, fwname: optionalText }))),
+    feuerwehrenarray: z.preprocess(readIndexedList, createListSchema(departmentSchema)).default([]),
   }),
 });
 
 type Row = z.output<typeof rowSchema>['einsatz'];
 
 function parseTimestamp(text: string | null, fetchedAt: Date): Date | null {
-  const time = DateTime.fromRFC2822(text ?? '', { zone: 'utc' });
+  const time = DateTime.fromRFC2822(text?.replace(WEEKDAY, '') ?? '', { zone: 'utc' });
   return createPlausibleInstant(time.toMillis(), fetchedAt);
 }
 
 function classifyRow(row: Row, reportWarning: WarningReporter): IncidentClassification {
   const code = row.einsatztyp.id;
-  const rule = findTypeRule(TYPE_RULES, { code, text: row.einsatzsubtyp.id }, reportWarning);
+  const fields = { code, text: row.einsatzsubtyp.id, category: row.einsatzart };
+  const rule = findTypeRule(TYPE_RULES, fields, reportWarning);
   const typeText = row.einsatzsubtyp.text ?? row.einsatztyp.text;
   return {
-    type: rule?.type ?? (row.einsatzart === 'BRAND' ? 'fire' : 'other'),
+    type: rule?.type ?? 'other',
     typeCode: code?.match(SHORT_CODE)?.[0] ?? null,
     typeText,
     ...detectDrill([typeText], rule?.isDrill),

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { classifyLocationName } from '../../src/sources/shared/locationName.js';
+
+test.each([
+  'FR Linz',
+  'FR-Linz',
+  'Melk (Richtung Linz)',
+  'A2 Südautobahn',
+  'A21 km 12,5',
+  'S5',
+  'B 17',
+  'Bezirk Perg',
+  'NIEDERÖSTERREICH',
+])('"%s" is a location text', (name) => {
+  expect(classifyLocationName(name)).toEqual({ municipality: null, locationText: name });
+});
+
+test.each([
+  '.',
+  '-',
+  'None',
+  'Mustergasse 7',
+  'Musterstraße',
+  'Musterweg 3a',
+  'Am Musterbach 5',
+  'Industriestraße 5',
+])('the placeholder or address "%s" is discarded', (name) => {
+  expect(classifyLocationName(name)).toEqual({ municipality: null, locationText: null });
+});
+
+test.each([
+  'Musterdorf 12a',
+  'Musterdorf Nr. 4/2',
+  '3999 Musterdorf',
+  'Musterdorf, Am Anger 5',
+  'Hauptstr. 1, 3999 Musterdorf',
+])('only the settlement of "%s" is retained', (name) => {
+  expect(classifyLocationName(name).municipality).toBe('Musterdorf');
+});
+
+test.each([
+  ['B17 Musterstraße 12', 'B17'],
+  ['Industriegebiet Nord 12', 'Industriegebiet Nord'],
+])('the location text "%s" loses its address', (name, locationText) => {
+  expect(classifyLocationName(name).locationText).toBe(locationText);
+});
