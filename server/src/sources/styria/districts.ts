@@ -1,4 +1,4 @@
-/** The fire service areas follow the districts from before the mergers of 2012 and 2013. */
+/** Official district codes by `Bereich`. A merged district still has one area per predecessor. */
 export const AREA_DISTRICT_IDS = new Map([
   ['G', '601'],
   ['DL', '603'],

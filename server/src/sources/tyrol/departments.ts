@@ -2,7 +2,7 @@ import type { Department } from '../../departments/schemas.js';
 import type { DirectoryEntry } from '../adapter.js';
 import { createDepartment } from '../shared/departments.js';
 
-/** The radio call sign of a fire station and the names of alerting channels, but not a saint. */
+/** Call sign and alerting channels. In "St. Florian" the word belongs to the name. */
 const RESOURCE_SUFFIXES =
   /(?<!\bSt\.|\bSankt)( (Florian|SMS|Sammelruf|Kommando|Kleineinsatz|Sirenen|Schleife ?\d+))+$/i;
 

@@ -1,6 +1,6 @@
 import type { TypeRule } from '../shared/typeRules.js';
 
-/** By the last segment of `NAMEEVENTTYPE`. The labels are not the publisher's wording. */
+/** By the last segment of `NAMEEVENTTYPE`. This project defines the labels. */
 export const TYPE_RULES: TypeRule[] = [
   // The meaning of the G and K in BRANDG and BRANDK is unconfirmed, so the label names no size.
   { code: /^BRAND/, type: 'fire', label: 'Brand' },
