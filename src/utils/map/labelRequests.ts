@@ -11,8 +11,6 @@ import { UNITS_PER_KILOMETER } from './projection';
 // In map units per pixel: towns appear below the first, and names grow below the first two.
 const DETAIL_RESOLUTION = 2.6;
 const MEDIUM_RESOLUTION = 5;
-/** Above it, a name beside its marker would lie too far from its district. */
-const MAX_RESOLUTION_BESIDE_MARKER = 9;
 
 // In pixels.
 const DOT_GAP = 5;
@@ -28,45 +26,35 @@ function getDistrictFontSize(resolution: number): number {
   return resolution < MEDIUM_RESOLUTION ? 12 : 9.5;
 }
 
-/**
- * The name inside the district, with the count unless the district's cluster shows it. Failing
- * that, the same beside a marker of the district; failing that, the count alone.
- */
+/** The name, with the count unless a cluster beside it shows that; failing that, the count alone. */
 function listDistrictOptions(
   { district, incidents }: DistrictSummary,
   markers: MapMarker[],
   resolution: number,
 ): LabelOption[] {
   const { anchors } = district;
-  const ownMarkers = markers.filter((marker) =>
-    marker.incidents.every(({ districtId }) => districtId === district.id),
+  const cluster = markers.find(
+    (marker) =>
+      incidents.length > 1 &&
+      marker.incidents.length === incidents.length &&
+      marker.incidents.every(({ districtId }) => districtId === district.id),
   );
-  const besideMarker = { anchors: ownMarkers.map(({ point }) => point), gap: MARKER_GAP };
-  const hasDistrictCluster =
-    incidents.length > 1 &&
-    ownMarkers.some((marker) => marker.incidents.length === incidents.length);
-  const count = hasDistrictCluster || incidents.length === 0 ? null : String(incidents.length);
+  const count = cluster || incidents.length === 0 ? null : String(incidents.length);
 
   const fontSize = getDistrictFontSize(resolution);
   const isBold = incidents.length > 0 || resolution < DETAIL_RESOLUTION;
   const name = abbreviateName(district.name) + (count === null ? '' : COUNT_SEPARATOR + count);
   const texts = listLineBreaks(name).map((lines) => ({ lines, fontSize, isBold }));
 
-  const optionsInside = OVERFLOW_TOLERANCES.flatMap((tolerance) =>
+  const nameOptions = OVERFLOW_TOLERANCES.flatMap((tolerance) =>
     texts.map((text) => ({ text, anchors, container: { shape: district, tolerance } })),
   );
-
-  if (hasDistrictCluster) {
-    const optionsInsideBeside = optionsInside.map((option) => ({ ...option, ...besideMarker }));
-    return [...optionsInsideBeside, ...optionsInside];
+  if (cluster) {
+    const besideCluster = { anchors: [cluster.point], gap: MARKER_GAP };
+    return [...nameOptions.map((option) => ({ ...option, ...besideCluster })), ...nameOptions];
   }
-  if (count === null) return optionsInside;
-  const optionsBeside =
-    resolution < MAX_RESOLUTION_BESIDE_MARKER
-      ? texts.map((text) => ({ text, ...besideMarker }))
-      : [];
-  const countOption = { text: { lines: [count], fontSize: fontSize + 2, isBold }, anchors };
-  return [...optionsInside, ...optionsBeside, countOption];
+  if (count === null) return nameOptions;
+  return [...nameOptions, { text: { lines: [count], fontSize: fontSize + 2, isBold }, anchors }];
 }
 
 /** Districts with incidents come first, so that they get the free positions. */

@@ -1,9 +1,9 @@
 import { Fragment, memo, type ReactNode } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { useMapPalette } from '@/hooks/useMapPalette';
 import { getDistrictColors } from '@/theme/mapColors';
 import type { Camera } from '@/utils/map/camera';
-import { isCoveredState, listOtherStates, STATE_SHAPES } from '@/utils/map/geography';
+import { isCoveredState, listOtherStates, STATE_SHAPES, type Shape } from '@/utils/map/geography';
 import type { Size } from '@/utils/map/geometry';
 import type { MapContent } from '@/utils/map/mapContent';
 import { getDrawingBounds } from '@/utils/map/overscan';
@@ -17,6 +17,18 @@ interface MapShapesProps extends Size {
   content: MapContent;
   camera: Camera;
   selectedDistrictId: string | null;
+}
+
+/** A line on a wider one of the opposite color, so that it stands out on every fill. */
+function SelectionOutline({ shape, resolution }: { shape: Shape; resolution: number }): ReactNode {
+  const { districtGap, selection } = useMapPalette();
+  const width = SELECTION_STROKE_WIDTH * resolution;
+  return (
+    <G testID="selected-district">
+      <ShapePath shape={shape} fill="none" stroke={districtGap} strokeWidth={2.5 * width} />
+      <ShapePath shape={shape} fill="none" stroke={selection} strokeWidth={width} />
+    </G>
+  );
 }
 
 /** States and districts as one SVG, centered on `camera`. */
@@ -92,15 +104,7 @@ export const MapShapes = memo(function MapShapes({
         />
       )}
       <ShapePath shape={STATE_SHAPES[stateCode]} fill="none" stroke={palette.stateOutline} />
-      {selected && (
-        <ShapePath
-          testID="selected-district"
-          shape={selected.district}
-          fill="none"
-          stroke={palette.selection}
-          strokeWidth={SELECTION_STROKE_WIDTH * resolution}
-        />
-      )}
+      {selected && <SelectionOutline shape={selected.district} resolution={resolution} />}
     </Svg>
   );
 });

@@ -2,7 +2,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { panCamera, toMapPoint, zoomCamera, type Camera, type Viewport } from '@/utils/map/camera';
-import type { Point } from '@/utils/map/geometry';
+import { getCenter, type Point } from '@/utils/map/geometry';
 import { CAMERA_DURATION_MS, type MapCamera } from './useMapCamera';
 
 const DRAG_THRESHOLD = 6;
@@ -32,6 +32,7 @@ export function useMapGestures({
   onMoveEnd,
   onTap,
 }: MapGestureOptions): MapGestures {
+  const focalPoint = useSharedValue(getCenter(viewport.freeArea));
   const hasPinched = useSharedValue(false);
   const isMotionReduced = useReducedMotion();
 
@@ -59,12 +60,17 @@ export function useMapGestures({
 
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
+    // The event's own focal point is relative to the page in the browser and to the view on phones.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (first && second)
+        focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
     .onStart(() => {
       hasPinched.set(true);
       setCamera(liveCamera.get());
     })
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      setCamera(zoomCamera(endCamera.get(), scaleChange, { x: focalX, y: focalY }, viewport));
+    .onChange(({ scaleChange }) => {
+      setCamera(zoomCamera(endCamera.get(), scaleChange, focalPoint.get(), viewport));
     })
     .onEnd(() => finishMove(endCamera.get(), 0));
 
