@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DisclaimerFooter } from '@/components/independence/DisclaimerFooter';
+import { suppressClickAfterDrag } from '@/components/map/desktopInput';
 import { PanelLayout } from '@/components/map/PanelLayout';
 import { SheetLayout } from '@/components/map/SheetLayout';
 import type { TabParamList } from '@/components/navigation/routes';
@@ -49,6 +50,7 @@ export function MapScreen({
   const Layout = hasPanel ? PanelLayout : SheetLayout;
   return (
     <View
+      ref={suppressClickAfterDrag}
       role="main"
       style={[
         styles.screen,

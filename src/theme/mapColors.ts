@@ -47,7 +47,7 @@ export const DARK_MAP_PALETTE: MapPalette = {
   few: { ...FEW, fill: '#D9867F' },
   many: { ...MANY, outline: FEW.fill },
   noData: { fill: '#1A1D1F', label: '#C3C8CC', outline: '#4D545A', hatchColor: '#3A4045' },
-  failure: { fill: '#211A10', label: '#FFD9A3', outline: '#7D5B28', hatchColor: '#4D3A1C' },
+  failure: { fill: '#211A10', label: '#FFD9A3', outline: '#7D5B28', hatchColor: '#70532199' },
 };
 
 /** Areas without data differ from "none reported" by outline and hatching, not by color alone. */

@@ -1,10 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useCameraControl } from '@/hooks/useCameraControl';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMapPressHandlers } from '@/hooks/useMapPressHandlers';
 import { useUserPosition } from '@/hooks/useUserPosition';
+import { TOUCH_TARGET_SIZE } from '@/theme';
 import type { Viewport } from '@/utils/map/camera';
 import type { Size } from '@/utils/map/geometry';
 import { getFilteredDistrictId, type ListFilter } from '@/utils/map/listFilter';
@@ -84,11 +85,11 @@ export function MapArea({
         onGestureEnd={camera.recordGesture}
         {...pressHandlers}
       />
-      <Animated.View style={[styles.bottomRow, offsetStyle]}>
-        <View style={styles.legend} onLayout={handleLegendLayout}>
-          <MapLegend content={content} />
-          <MapCredit />
-        </View>
+      <Animated.View style={[styles.legend, offsetStyle]} onLayout={handleLegendLayout}>
+        <MapLegend content={content} />
+        <MapCredit />
+      </Animated.View>
+      <Animated.View style={[styles.controls, offsetStyle]}>
         <MapControls camera={camera} position={position} onShowWholeState={showWholeState} />
       </Animated.View>
     </>
@@ -96,21 +97,19 @@ export function MapArea({
 }
 
 const styles = StyleSheet.create({
-  bottomRow: {
+  legend: {
     position: 'absolute',
     left: OVERLAY_MARGIN,
-    right: OVERLAY_MARGIN,
-    bottom: OVERLAY_MARGIN,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: OVERLAY_MARGIN,
-    pointerEvents: 'box-none',
-  },
-  legend: {
-    flex: 1,
-    marginBottom: -OVERLAY_MARGIN / 2,
+    right: TOUCH_TARGET_SIZE + 2 * OVERLAY_MARGIN,
+    bottom: OVERLAY_MARGIN / 2,
     alignItems: 'flex-start',
     gap: 3,
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
+  },
+  controls: {
+    position: 'absolute',
+    right: OVERLAY_MARGIN,
+    bottom: OVERLAY_MARGIN,
+    gap: OVERLAY_MARGIN,
   },
 });

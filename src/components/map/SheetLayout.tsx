@@ -5,14 +5,14 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SHEET_INDEX, useSheetHeights } from '@/hooks/useSheetHeights';
 import { SPACING } from '@/theme';
 import { DeferredMap } from './DeferredMap';
-import { isKeyboardFocus } from './desktopInput';
+import { createWheelProps, isKeyboardFocus } from './desktopInput';
 import { ActiveIncidentList } from './list/ActiveIncidentList';
 import { DEFAULT_HANDLE_HEIGHT, SheetHandle, SheetHandleContext } from './list/SheetHandle';
 import { SheetBackdrop, SheetBackground } from './list/sheetSurfaces';
 import type { MapScreenModel } from './mapScreenModel';
 import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
 
-/** The list in a sheet over the map. */
+/** The list in a sheet over the map. It precedes the map in the keyboard's order. */
 export function SheetLayout(model: MapScreenModel): ReactNode {
   const { feed, list, manualRefresh } = model;
   const sheetRef = useRef<BottomSheet>(null);
@@ -47,15 +47,6 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
   return (
     <View style={styles.fill}>
       <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
-      <DeferredMap
-        feed={feed}
-        list={list}
-        topInset={topInset}
-        bottomInset={isCollapsed ? collapsed : resting}
-        accessibilityElementsHidden={isExpanded}
-        importantForAccessibility={isExpanded ? 'no-hide-descendants' : 'auto'}
-        onFocus={handleMapFocus}
-      />
       <SheetHandleContext
         value={{
           feed,
@@ -70,6 +61,7 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
           index={SHEET_INDEX.resting}
           snapPoints={snapPoints}
           topInset={topInset + SPACING.xs}
+          containerStyle={styles.sheet}
           animateOnMount={false}
           enableDynamicSizing={false}
           // By default the content is one accessibility element, which hides the rows.
@@ -82,13 +74,26 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
           onAnimate={(_fromIndex, toIndex) => setSheetIndex(toIndex)}
           onChange={(index) => setSheetIndex(index)}
         >
-          <View style={styles.fill} onFocus={handleListFocus}>
+          <View
+            style={styles.fill}
+            onFocus={handleListFocus}
+            {...createWheelProps(() => moveSheet('expanded'))}
+          >
             <ActiveIncidentList {...model} isInSheet />
           </View>
         </BottomSheet>
       </SheetHandleContext>
+      <DeferredMap
+        feed={feed}
+        list={list}
+        topInset={topInset}
+        bottomInset={isCollapsed ? collapsed : resting}
+        accessibilityElementsHidden={isExpanded}
+        importantForAccessibility={isExpanded ? 'no-hide-descendants' : 'auto'}
+        onFocus={handleMapFocus}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, sheet: { zIndex: 1 } });

@@ -24,3 +24,12 @@ export function subscribeToDesktopInput(
 ): (() => void) | undefined {
   return undefined;
 }
+
+export function createWheelProps(_onWheel: () => void): object {
+  return {};
+}
+
+/** A ref callback. On phones, a recognized gesture already cancels the press that it began on. */
+export function suppressClickAfterDrag(_view: View): (() => void) | undefined {
+  return undefined;
+}

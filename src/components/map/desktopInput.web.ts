@@ -1,11 +1,13 @@
 // Neither react-native-gesture-handler nor React Native's event types cover wheel and key input.
 import type { FocusEvent, View } from 'react-native';
-import type { Point } from '@/utils/map/geometry';
+import { getDistance, type Point } from '@/utils/map/geometry';
 import type { DesktopInputHandlers } from './desktopInput';
 
 const WHEEL_PIXELS_PER_DOUBLING = 240;
 /** Browsers report a pinch on a trackpad as small wheel steps with `ctrlKey`. */
 const PINCH_PIXELS_PER_DOUBLING = 70;
+
+const MAX_CLICK_DISTANCE = 12;
 
 const PAN_STEP = 80;
 const PAN_KEYS: Partial<Record<string, Point>> = {
@@ -50,5 +52,32 @@ export function subscribeToDesktopInput(
   const { signal } = abortController;
   view.addEventListener('wheel', handleWheel, { passive: false, signal });
   view.addEventListener('keydown', handleKeyDown, { signal });
+  return () => abortController.abort();
+}
+
+export function createWheelProps(onWheel: () => void): object {
+  return { onWheel };
+}
+
+/** A row or marker that moves along with the mouse would receive a click when the drag ends. */
+export function suppressClickAfterDrag(view: View & HTMLElement): () => void {
+  let startPoint: Point | null = null;
+
+  function handlePointerDown({ x, y, pointerType }: PointerEvent): void {
+    startPoint = pointerType === 'mouse' ? { x, y } : null;
+  }
+
+  function handleClick(event: MouseEvent): void {
+    // `detail` is 0 for a click by keyboard.
+    if (event.detail > 0 && startPoint && getDistance(startPoint, event) > MAX_CLICK_DISTANCE) {
+      event.stopPropagation();
+    }
+    startPoint = null;
+  }
+
+  const abortController = new AbortController();
+  const options = { capture: true, signal: abortController.signal };
+  view.addEventListener('pointerdown', handlePointerDown, options);
+  view.addEventListener('click', handleClick, options);
   return () => abortController.abort();
 }

@@ -1,7 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { StateCode } from '@/services/api';
 import { getDistrictColors, type AreaColors, type MapPalette } from '@/theme/mapColors';
-import { isCoveredState, listOtherStates, TOWNS, type Town } from './geography';
+import {
+  isCoveredState,
+  listOtherStates,
+  TOWNS,
+  type AustrianStateCode,
+  type Town,
+} from './geography';
 import type { LabelOption, LabelRequest } from './labelLayout';
 import { abbreviateName, listLineBreaks } from './labelText';
 import type { DistrictSummary, MapContent } from './mapContent';
@@ -74,16 +80,17 @@ function listDistrictLabels(
   });
 }
 
+/** `getNote` returns the line below a state's name, if it has one. */
 export function listStateLabels(
   t: TFunction,
   stateCode: StateCode,
   palette: MapPalette,
+  getNote?: (code: AustrianStateCode) => string | undefined,
 ): LabelRequest[] {
   return listOtherStates(stateCode).map((shape) => {
     const name = t(`common.states.${shape.code}`).toUpperCase();
-    const variants = isCoveredState(shape.code)
-      ? listLineBreaks(name)
-      : [[name, t('map.notCovered')], [name]];
+    const note = getNote?.(shape.code);
+    const variants = [...(note ? [[name, note]] : []), ...listLineBreaks(name)];
     return {
       id: shape.code,
       color: palette.otherState.label,
@@ -124,13 +131,19 @@ export function listMapLabels(
   resolution: number,
   palette: MapPalette,
 ): LabelRequest[] {
+  // Zoomed in, another state can fill the view, and its lack of markers must not pass for a report.
+  function getStateNote(code: AustrianStateCode): string | undefined {
+    if (!isCoveredState(code)) return t('map.notCovered');
+    return resolution < DETAIL_RESOLUTION ? t('map.notSelected') : undefined;
+  }
+
   const townLabels = listTownLabels(({ districtId }) => {
     const summary = content.districts.find(({ district }) => district.id === districtId);
-    return summary && getDistrictColors(palette, summary.level, content.status);
+    return summary ? getDistrictColors(palette, summary.level, content.status) : palette.otherState;
   });
   return [
     ...listDistrictLabels(content, markers, resolution, palette),
-    ...listStateLabels(t, content.stateCode, palette),
+    ...listStateLabels(t, content.stateCode, palette, getStateNote),
     ...(resolution < DETAIL_RESOLUTION ? townLabels : []),
   ];
 }

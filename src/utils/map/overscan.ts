@@ -1,21 +1,19 @@
-// The outline map is drawn for one camera, beyond the view's edges, and transformed during a
-// gesture. It is drawn again when the gesture ends, or earlier if an edge or blur would show.
+// The outline map is drawn for one camera, beyond the view's edges, and only transformed during a
+// gesture, because phones rasterize an SVG on the UI thread. It is drawn again when it comes to rest.
 import { toScreenPoint, type Camera } from './camera';
 import { createBounds, type Bounds, type Size } from './geometry';
 
-const PREFERRED_OVERSCAN = 160;
+/** Pixels beyond each edge of the view. */
+const OVERSCAN = 120;
 /** In device pixels. Android draws an SVG view into one bitmap, which must fit into a texture. */
 const MAX_BITMAP_SIDE = 4096;
-const MAX_MAGNIFICATION = 1.7;
+const MAX_ZOOM_FACTOR = 2.2;
 
-/** The pixels to draw beyond each edge of the view. */
-export function getOverscan({ width, height }: Size, pixelRatio: number): number {
-  const available = (MAX_BITMAP_SIDE / pixelRatio - Math.max(width, height)) / 2;
-  return Math.floor(Math.max(0, Math.min(PREFERRED_OVERSCAN, available)));
-}
-
-export function getDrawingSize({ width, height }: Size, overscan: number): Size {
-  return { width: width + 2 * overscan, height: height + 2 * overscan };
+/** The view's size plus as much overscan as the bitmap limit allows. */
+export function getDrawingSize({ width, height }: Size, pixelRatio: number): Size {
+  const addOverscan = (length: number): number =>
+    Math.max(length, Math.min(length + 2 * OVERSCAN, Math.floor(MAX_BITMAP_SIDE / pixelRatio)));
+  return { width: addOverscan(width), height: addOverscan(height) };
 }
 
 /** In map units. */
@@ -26,17 +24,11 @@ export function getDrawingBounds(camera: Camera, { width, height }: Size): Bound
   });
 }
 
-export function needsRedraw(drawn: Camera, current: Camera, size: Size, overscan: number): boolean {
+/** True once a gesture has gone so far that the drawing cannot wait for its end. */
+export function needsRedraw(drawn: Camera, current: Camera, size: Size): boolean {
   'worklet';
   const magnification = drawn.resolution / current.resolution;
-  const center = toScreenPoint(drawn, current, size);
-  // A third of the overscan remains, to cover the frames until the new drawing appears.
-  const isEdgeNear = (position: number, length: number): boolean =>
-    (length / 2 + overscan) * magnification - Math.abs(position - length / 2) - length / 2 <
-    overscan / 3;
-  return (
-    magnification > MAX_MAGNIFICATION ||
-    isEdgeNear(center.x, size.width) ||
-    isEdgeNear(center.y, size.height)
-  );
+  const { x, y } = toScreenPoint(drawn, current, size);
+  const hasCenterLeftView = x < 0 || x > size.width || y < 0 || y > size.height;
+  return hasCenterLeftView || Math.max(magnification, 1 / magnification) > MAX_ZOOM_FACTOR;
 }

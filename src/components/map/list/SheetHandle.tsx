@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useStationaryPress } from '@/hooks/useStationaryPress';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import { ClearFilterButton, ListSummary, type ListSummaryProps } from './ListSummary';
 
@@ -26,7 +25,6 @@ export function SheetHandle(): ReactNode {
   const props = useContext(SheetHandleContext);
   if (!props) throw new Error('SheetHandle requires a SheetHandleContext provider');
   const { feed, list, isExpanded, onToggle, onLayout } = props;
-  const pressProps = useStationaryPress(onToggle);
   return (
     <View style={styles.handle} onLayout={onLayout}>
       <View style={styles.grabber} />
@@ -35,7 +33,7 @@ export function SheetHandle(): ReactNode {
         aria-expanded={isExpanded}
         accessibilityHint={t(isExpanded ? 'map.list.collapse' : 'map.list.expand')}
         style={styles.toggle}
-        {...pressProps}
+        onPress={onToggle}
       >
         <ListSummary feed={feed} list={list} />
         {!list.filter && <Icon icon={isExpanded ? ChevronDown : ChevronUp} />}

@@ -31,5 +31,5 @@ const useStyles = createThemedStyles((palette) => ({
     boxShadow: `0 0 0 1px ${palette.divider}, 0 -2px 12px rgba(0, 0, 0, 0.1)`,
     pointerEvents: 'none',
   },
-  backdrop: { backgroundColor: palette.background },
+  backdrop: { zIndex: 1, backgroundColor: palette.background },
 }));

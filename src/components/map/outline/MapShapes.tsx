@@ -52,6 +52,7 @@ export const MapShapes = memo(function MapShapes({
 
   return (
     <Svg
+      testID="map-drawing"
       {...size}
       viewBox={formatViewBox(drawingBounds)}
       strokeWidth={resolution}

@@ -8,12 +8,11 @@ import { fitCamera, getVisibleBounds, type Camera } from '@/utils/map/camera';
 import { findStateCode, listDistricts } from '@/utils/map/geography';
 import type { Point } from '@/utils/map/geometry';
 import { findTappedDistrict } from '@/utils/map/hitTest';
-import { getDrawingSize, getOverscan } from '@/utils/map/overscan';
+import { getDrawingSize } from '@/utils/map/overscan';
 import type { IncidentMapProps } from '../incidentMapProps';
-import { CameraTransform } from './CameraTransform';
 import { DistrictButtons } from './DistrictButtons';
 import { MapAnnotations } from './MapAnnotations';
-import { MapShapes } from './MapShapes';
+import { MapDrawings } from './MapDrawings';
 import { useDesktopInput } from './useDesktopInput';
 import { CAMERA_DURATION_MS, useMapCamera } from './useMapCamera';
 import { useMapGestures } from './useMapGestures';
@@ -30,8 +29,7 @@ function StateOutlineMap({
   onOutsidePress,
 }: IncidentMapProps): ReactNode {
   const { t } = useTranslation();
-  const overscan = getOverscan(viewport, PixelRatio.get());
-  const camera = useMapCamera(fitCamera(target.bounds, viewport), viewport, overscan);
+  const camera = useMapCamera(fitCamera(target.bounds, viewport), viewport);
   const { drawnCamera, liveCamera, endCamera, animateCamera } = camera;
 
   useEffect(() => {
@@ -77,14 +75,12 @@ function StateOutlineMap({
           />
           <GestureDetector gesture={tapGesture}>
             <View collapsable={false} style={StyleSheet.absoluteFill}>
-              <CameraTransform camera={camera} overscan={overscan}>
-                <MapShapes
-                  content={content}
-                  camera={drawnCamera}
-                  selectedDistrictId={selectedDistrictId}
-                  {...getDrawingSize(viewport, overscan)}
-                />
-              </CameraTransform>
+              <MapDrawings
+                content={content}
+                selectedDistrictId={selectedDistrictId}
+                camera={camera}
+                drawingSize={getDrawingSize(viewport, PixelRatio.get())}
+              />
             </View>
           </GestureDetector>
           <MapAnnotations

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DerivedValue } from 'react-native-reanimated';
 import { Touchable } from '@/components/ui/Touchable';
-import { useStationaryPress } from '@/hooks/useStationaryPress';
 import type { Camera } from '@/utils/map/camera';
 import { getSingleIncident } from '@/utils/map/markers';
 import { areMarkerPropsEqual, formatMarkerLabel, type MarkerProps } from '../markerProps';
@@ -23,7 +22,6 @@ export const OutlineMarker = memo(function OutlineMarker({
 }: OutlineMarkerProps): ReactNode {
   const { t } = useTranslation();
   const incident = getSingleIncident(marker);
-  const pressProps = useStationaryPress(() => onPress(marker));
   return (
     <MapAnchor point={marker.point} liveCamera={liveCamera} isPressable>
       <Touchable
@@ -31,7 +29,7 @@ export const OutlineMarker = memo(function OutlineMarker({
         aria-label={formatMarkerLabel(t, marker)}
         tabIndex={isVisible ? 0 : -1}
         style={ANCHORED_BUTTON_STYLE}
-        {...pressProps}
+        onPress={() => onPress(marker)}
       >
         {incident ? (
           <IncidentSymbol type={incident.type} />

@@ -28,7 +28,7 @@ export interface MapCamera {
   animateCamera: (camera: Camera, durationMs: number) => void;
 }
 
-export function useMapCamera(initialCamera: Camera, size: Size, overscan: number): MapCamera {
+export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
   const [drawnCamera, setDrawnCamera] = useState(initialCamera);
   const startCamera = useSharedValue(initialCamera);
   const endCamera = useSharedValue(initialCamera);
@@ -59,7 +59,7 @@ export function useMapCamera(initialCamera: Camera, size: Size, overscan: number
   useAnimatedReaction(
     () => liveCamera.get(),
     (camera) => {
-      if (needsRedraw(requestedCamera.get(), camera, size, overscan)) requestRedraw(camera);
+      if (needsRedraw(requestedCamera.get(), camera, size)) requestRedraw(camera);
     },
   );
 

@@ -8,6 +8,7 @@ import { CAMERA_DURATION_MS, type MapCamera } from './useMapCamera';
 const DRAG_THRESHOLD = 6;
 const MAX_DOUBLE_TAP_DISTANCE = 24;
 const MAX_DOUBLE_TAP_DELAY_MS = 220;
+const MAX_FLING_PAUSE_MS = 100;
 const MOMENTUM_DURATION_MS = 420;
 /** A cubic ease-out starts at three times its mean velocity, which this makes the finger's. */
 const MOMENTUM_SECONDS = MOMENTUM_DURATION_MS / 1000 / 3;
@@ -33,6 +34,7 @@ export function useMapGestures({
   onTap,
 }: MapGestureOptions): MapGestures {
   const focalPoint = useSharedValue(getCenter(viewport.freeArea));
+  const lastMovedAtMs = useSharedValue(0);
   const hasPinched = useSharedValue(false);
   const isMotionReduced = useReducedMotion();
 
@@ -50,10 +52,13 @@ export function useMapGestures({
     .onBegin(() => hasPinched.set(false))
     .onStart(() => setCamera(liveCamera.get()))
     .onChange(({ changeX, changeY }) => {
+      lastMovedAtMs.set(Date.now());
       setCamera(panCamera(endCamera.get(), { x: changeX, y: changeY }, viewport));
     })
     .onEnd(({ velocityX, velocityY }) => {
-      const seconds = hasPinched.get() || isMotionReduced ? 0 : MOMENTUM_SECONDS;
+      // The browser still reports a velocity after the finger has come to rest.
+      const hasPaused = Date.now() - lastMovedAtMs.get() > MAX_FLING_PAUSE_MS;
+      const seconds = hasPaused || hasPinched.get() || isMotionReduced ? 0 : MOMENTUM_SECONDS;
       const momentum = { x: velocityX * seconds, y: velocityY * seconds };
       finishMove(panCamera(endCamera.get(), momentum, viewport), MOMENTUM_DURATION_MS);
     });

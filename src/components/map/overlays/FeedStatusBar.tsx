@@ -35,7 +35,8 @@ export function FeedStatusBar({ feed, manualRefresh, onLayout }: FeedStatusBarPr
 
 const styles = StyleSheet.create({
   bar: {
-    zIndex: 1,
+    // Above the map and the sheet's backdrop.
+    zIndex: 2,
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',

@@ -4,7 +4,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import type { CameraControl } from '@/hooks/useCameraControl';
 import type { UserPosition } from '@/hooks/useUserPosition';
@@ -29,7 +28,7 @@ interface MapControlsProps {
 export function MapControls({ camera, position, onShowWholeState }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.controls}>
+    <>
       {!camera.showsWholeState && (
         <OverlaySurface>
           <IconButton icon={Maximize} label={t('map.showWholeState')} onPress={onShowWholeState} />
@@ -50,10 +49,6 @@ export function MapControls({ camera, position, onShowWholeState }: MapControlsP
           onPress={position.locateUser}
         />
       </OverlaySurface>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: OVERLAY_MARGIN, pointerEvents: 'box-none' },
-});
