@@ -1,11 +1,19 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type FocusEvent } from 'react-native';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SHEET_INDEX, useSheetHeights } from '@/hooks/useSheetHeights';
 import { SPACING } from '@/theme';
 import { DeferredMap } from './DeferredMap';
-import { createWheelProps, isKeyboardFocus } from './desktopInput';
+import { isKeyboardFocus, subscribeToWheel } from './desktopInput';
 import { ActiveIncidentList } from './list/ActiveIncidentList';
 import { DEFAULT_HANDLE_HEIGHT, SheetHandle, SheetHandleContext } from './list/SheetHandle';
 import { SheetBackdrop, SheetBackground } from './list/sheetSurfaces';
@@ -19,9 +27,10 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
   const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.resting);
   const [statusBarSize, measureStatusBar] = useLayoutSize();
   const [handleSize, measureHandle] = useLayoutSize();
-  const { collapsed, resting } = useSheetHeights(feed, handleSize?.height ?? DEFAULT_HANDLE_HEIGHT);
-  const snapPoints = useMemo(() => [collapsed, resting, '100%'], [collapsed, resting]);
   const topInset = statusBarSize?.height ?? MIN_STATUS_BAR_HEIGHT;
+  const handleHeight = handleSize?.height ?? DEFAULT_HANDLE_HEIGHT;
+  const { collapsed, resting } = useSheetHeights(feed, handleHeight, topInset);
+  const snapPoints = useMemo(() => [collapsed, resting, '100%'], [collapsed, resting]);
   const isCollapsed = sheetIndex === SHEET_INDEX.collapsed;
   const isExpanded = sheetIndex === SHEET_INDEX.expanded;
 
@@ -35,6 +44,12 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
   useEffect(() => {
     if (list.filter) revealList();
   }, [list.filter]);
+
+  // The end of the list is within reach only in the expanded sheet.
+  const expandOnWheel = useCallback(
+    (view: View) => subscribeToWheel(view, () => sheetRef.current?.expand()),
+    [],
+  );
 
   // Whatever the keyboard focuses must be in view.
   function handleMapFocus(event: FocusEvent): void {
@@ -74,11 +89,7 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
           onAnimate={(_fromIndex, toIndex) => setSheetIndex(toIndex)}
           onChange={(index) => setSheetIndex(index)}
         >
-          <View
-            style={styles.fill}
-            onFocus={handleListFocus}
-            {...createWheelProps(() => moveSheet('expanded'))}
-          >
+          <View style={styles.fill} onFocus={handleListFocus} ref={expandOnWheel}>
             <ActiveIncidentList {...model} isInSheet />
           </View>
         </BottomSheet>

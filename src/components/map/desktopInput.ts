@@ -25,8 +25,8 @@ export function subscribeToDesktopInput(
   return undefined;
 }
 
-export function createWheelProps(_onWheel: () => void): object {
-  return {};
+export function subscribeToWheel(_view: View, _onWheel: () => void): (() => void) | undefined {
+  return undefined;
 }
 
 /** A ref callback. On phones, a recognized gesture already cancels the press that it began on. */

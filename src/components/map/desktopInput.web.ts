@@ -55,8 +55,9 @@ export function subscribeToDesktopInput(
   return () => abortController.abort();
 }
 
-export function createWheelProps(onWheel: () => void): object {
-  return { onWheel };
+export function subscribeToWheel(view: View & HTMLElement, onWheel: () => void): () => void {
+  view.addEventListener('wheel', onWheel, { passive: true });
+  return () => view.removeEventListener('wheel', onWheel);
 }
 
 /** A row or marker that moves along with the mouse would receive a click when the drag ends. */

@@ -1,11 +1,12 @@
+// The gestures' callbacks are worklets, which run on the UI thread on phones.
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { panCamera, toMapPoint, zoomCamera, type Camera, type Viewport } from '@/utils/map/camera';
 import { getCenter, type Point } from '@/utils/map/geometry';
 import { CAMERA_DURATION_MS, type MapCamera } from './useMapCamera';
 
-const DRAG_THRESHOLD = 6;
+const DRAG_THRESHOLD = 8;
 const MAX_DOUBLE_TAP_DISTANCE = 24;
 const MAX_DOUBLE_TAP_DELAY_MS = 220;
 const MAX_FLING_PAUSE_MS = 100;
@@ -21,28 +22,18 @@ interface MapGestureOptions {
   onTap: (point: Point, resolution: number) => void;
 }
 
-interface MapGestures {
-  moveGesture: ComposedGesture;
-  tapGesture: ComposedGesture;
+interface MoveState {
+  focalPoint: SharedValue<Point>;
+  lastMovedAtMs: SharedValue<number>;
+  hasPinched: SharedValue<boolean>;
+  isMotionReduced: boolean;
 }
 
-/** The callbacks of these gestures are worklets, which run on the UI thread on phones. */
-export function useMapGestures({
-  camera: { liveCamera, endCamera, setCamera, animateCamera },
-  viewport,
-  onMoveEnd,
-  onTap,
-}: MapGestureOptions): MapGestures {
-  const focalPoint = useSharedValue(getCenter(viewport.freeArea));
-  const lastMovedAtMs = useSharedValue(0);
-  const hasPinched = useSharedValue(false);
-  const isMotionReduced = useReducedMotion();
-
-  const finishMove = (camera: Camera, durationMs: number): void => {
-    'worklet';
-    animateCamera(camera, durationMs);
-    scheduleOnRN(onMoveEnd, camera);
-  };
+function createMoveGesture(
+  { camera, viewport, onMoveEnd }: MapGestureOptions,
+  { focalPoint, lastMovedAtMs, hasPinched, isMotionReduced }: MoveState,
+): ComposedGesture {
+  const { liveCamera, endCamera, setCamera, animateCamera } = camera;
 
   const pan = Gesture.Pan()
     .withTestId('map-pan')
@@ -60,15 +51,18 @@ export function useMapGestures({
       const hasPaused = Date.now() - lastMovedAtMs.get() > MAX_FLING_PAUSE_MS;
       const seconds = hasPaused || hasPinched.get() || isMotionReduced ? 0 : MOMENTUM_SECONDS;
       const momentum = { x: velocityX * seconds, y: velocityY * seconds };
-      finishMove(panCamera(endCamera.get(), momentum, viewport), MOMENTUM_DURATION_MS);
+      const durationMs = seconds > 0 ? MOMENTUM_DURATION_MS : 0;
+      animateCamera(panCamera(endCamera.get(), momentum, viewport), durationMs);
+      scheduleOnRN(onMoveEnd, endCamera.get());
     });
 
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
     // The event's own focal point is relative to the page in the browser and to the view on phones.
-    .onTouchesMove(({ allTouches: [first, second] }) => {
-      if (first && second)
-        focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    .onTouchesMove(({ allTouches }) => {
+      const [first, second] = allTouches;
+      if (!first || !second) return;
+      focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
     })
     .onStart(() => {
       hasPinched.set(true);
@@ -77,27 +71,54 @@ export function useMapGestures({
     .onChange(({ scaleChange }) => {
       setCamera(zoomCamera(endCamera.get(), scaleChange, focalPoint.get(), viewport));
     })
-    .onEnd(() => finishMove(endCamera.get(), 0));
+    .onEnd(() => {
+      animateCamera(endCamera.get(), 0);
+      scheduleOnRN(onMoveEnd, endCamera.get());
+    });
+
+  return Gesture.Simultaneous(pan, pinch);
+}
+
+function createTapGesture({
+  camera,
+  viewport,
+  onMoveEnd,
+  onTap,
+}: MapGestureOptions): ComposedGesture {
+  const { liveCamera, endCamera, animateCamera } = camera;
 
   const doubleTap = Gesture.Tap()
     .withTestId('map-double-tap')
     .numberOfTaps(2)
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
-    .onStart(({ x, y }) => {
-      finishMove(zoomCamera(liveCamera.get(), 2, { x, y }, viewport), CAMERA_DURATION_MS);
+    .onEnd(({ x, y }) => {
+      animateCamera(zoomCamera(liveCamera.get(), 2, { x, y }, viewport), CAMERA_DURATION_MS);
+      scheduleOnRN(onMoveEnd, endCamera.get());
     });
 
   const singleTap = Gesture.Tap()
     .withTestId('map-tap')
     .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ x, y }) => {
-      const camera = liveCamera.get();
-      scheduleOnRN(onTap, toMapPoint({ x, y }, camera, viewport), camera.resolution);
+    .onEnd(({ x, y }) => {
+      const tapCamera = liveCamera.get();
+      scheduleOnRN(onTap, toMapPoint({ x, y }, tapCamera, viewport), tapCamera.resolution);
     });
 
+  return Gesture.Exclusive(doubleTap, singleTap);
+}
+
+export function useMapGestures(
+  options: MapGestureOptions,
+): Record<'moveGesture' | 'tapGesture', ComposedGesture> {
+  const moveState = {
+    focalPoint: useSharedValue(getCenter(options.viewport.freeArea)),
+    lastMovedAtMs: useSharedValue(0),
+    hasPinched: useSharedValue(false),
+    isMotionReduced: useReducedMotion(),
+  };
   return {
-    moveGesture: Gesture.Simultaneous(pan, pinch),
-    tapGesture: Gesture.Exclusive(doubleTap, singleTap),
+    moveGesture: createMoveGesture(options, moveState),
+    tapGesture: createTapGesture(options),
   };
 }
