@@ -13,6 +13,7 @@ export function formatIncidentLocation(t: TFunction, incident: Incident): string
   if (incident.municipality) return incident.municipality;
   const districtName = getDistrictName(incident.districtId);
   const district = districtName && t('incident.district', { name: districtName });
+  if (district && incident.locationText?.toLowerCase().startsWith('bezirk ')) return district;
   if (incident.locationText) return [incident.locationText, district].filter(Boolean).join(', ');
   // Styria publishes a point and a department, but no municipality.
   const [department] = incident.departments;
