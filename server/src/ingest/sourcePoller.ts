@@ -76,7 +76,8 @@ export class SourcePoller {
     }
     this.logNewWarnings(feed);
     const result = await ingestFeed(database, stateCode, feed, fetchedAt);
-    if (result.isAccepted) logger.debug(result, 'Response ingested');
+    const durationMs = Date.now() - fetchedAt.getTime();
+    if (result.isAccepted) logger.debug({ ...result, durationMs }, 'Response ingested');
     else logger.warn({ reason: result.reason }, 'Response ignored');
   }
 
