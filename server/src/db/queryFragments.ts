@@ -1,11 +1,8 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type Column, getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-/** Keeps a multi-row insert below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
-
 /** Like `inArray`, with one array parameter instead of one parameter per value. */
-export function matchAny(column: Column, values: readonly (string | number)[]): SQL {
+export function matchAny(column: Column, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
@@ -14,8 +11,27 @@ export function selectExcluded(column: Column): SQL {
   return sql`excluded.${sql.identifier(toSnakeCase(column.name))}`;
 }
 
-export function* splitIntoBatches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += INSERT_BATCH_SIZE) {
-    yield rows.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
-  }
+/**
+ * The source of a bulk insert, with `rows` as one JSON parameter. `values(rows)` is several times
+ * slower and fails beyond 65,535 values.
+ */
+export function selectRows<Target extends Table>(
+  table: Target,
+  rows: Target['$inferSelect'][],
+): SQL {
+  const columnDefinitions = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as input${columnDefinitions}`;
+}
+
+/** A JSON object of the given columns, with instants formatted as by `Date.toISOString`. */
+export function buildJsonObject<Result>(columnEntries: [key: string, Column][]): SQL<Result> {
+  const keysAndValues = columnEntries.flatMap(([key, column]) => [
+    sql.raw(`'${key}'`),
+    column.dataType === 'date'
+      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+      : column,
+  ]);
+  return sql<Result>`json_build_object${keysAndValues}`;
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database.js';
-import { selectExcluded, splitIntoBatches } from '../db/queryFragments.js';
+import { selectExcluded, selectRows } from '../db/queryFragments.js';
 import { departments } from '../db/schema/departments.js';
 import type { Department } from './schemas.js';
 import { createSearchText } from './searchText.js';
@@ -46,14 +46,13 @@ export async function upsertDepartments(
     searchName: createSearchText(department.name),
     searchMunicipality: department.municipality && createSearchText(department.municipality),
   }));
-  for (const batch of splitIntoBatches(rows)) {
-    await executor
-      .insert(departments)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: departments.id,
-        set: UPDATED_VALUES,
-        setWhere: sql`${STORED_VALUES} is distinct from ${Object.values(UPDATED_VALUES)}`,
-      });
-  }
+  if (rows.length === 0) return;
+  await executor
+    .insert(departments)
+    .select(selectRows(departments, rows))
+    .onConflictDoUpdate({
+      target: departments.id,
+      set: UPDATED_VALUES,
+      setWhere: sql`${STORED_VALUES} is distinct from ${Object.values(UPDATED_VALUES)}`,
+    });
 }

@@ -1,13 +1,29 @@
-import { and, arrayContains, count, desc, eq, gte, lt, not, type SQL } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  not,
+  type SQL,
+} from 'drizzle-orm';
 import type { Database } from '../db/database.js';
-import { matchAny } from '../db/queryFragments.js';
+import { buildJsonObject, matchAny } from '../db/queryFragments.js';
 import { departments } from '../db/schema/departments.js';
 import { incidents } from '../db/schema/incidents.js';
 import type { StateCode } from '../states/states.js';
 import { getViennaDayEnd, getViennaDayStart } from '../time/vienna.js';
+import { attachDepartments, type IncidentWithoutNames } from './attachDepartments.js';
 import { matchExpired } from './retention.js';
-import type { Incident } from './schemas.js';
-import { serializeIncident } from './serializeIncident.js';
+import { type Incident, incidentSchema } from './schemas.js';
+
+/** Built by PostgreSQL, which takes half the time of mapping each column in Drizzle. */
+const PUBLISHED_FIELDS = buildJsonObject<IncidentWithoutNames>(
+  Object.entries(getTableColumns(incidents)).filter(([key]) => key in incidentSchema.shape),
+);
 
 async function loadDepartmentNames(
   database: Database,
@@ -24,13 +40,13 @@ async function loadDepartmentNames(
 /** The unexpired incidents that match all `conditions`, newest first. */
 async function listIncidents(database: Database, ...conditions: SQL[]): Promise<Incident[]> {
   const rows = await database
-    .select()
+    .select({ incident: PUBLISHED_FIELDS })
     .from(incidents)
     .where(and(...conditions, not(matchExpired(new Date()))))
     .orderBy(desc(incidents.alarmAt), incidents.id);
-  const departmentIds = rows.flatMap((row) => row.departmentIds);
+  const departmentIds = rows.flatMap(({ incident }) => incident.departmentIds);
   const departmentNames = await loadDepartmentNames(database, departmentIds);
-  return rows.map((row) => serializeIncident(row, departmentNames));
+  return rows.map(({ incident }) => attachDepartments(incident, departmentNames));
 }
 
 export function listIncidentsById(database: Database, ids: string[]): Promise<Incident[]> {

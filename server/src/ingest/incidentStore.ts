@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, gte, or, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database.js';
-import { matchAny, selectExcluded, splitIntoBatches } from '../db/queryFragments.js';
+import { matchAny, selectExcluded, selectRows } from '../db/queryFragments.js';
 import { incidents, type StoredIncident } from '../db/schema/incidents.js';
 import { createIncidentId } from '../incidents/incidentId.js';
 import type { ReportedIncident } from '../sources/adapter.js';
@@ -43,10 +43,9 @@ export async function upsertIncidents(
   executor: QueryExecutor,
   rows: StoredIncident[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    await executor
-      .insert(incidents)
-      .values(batch)
-      .onConflictDoUpdate({ target: incidents.id, set: EXCLUDED_COLUMNS });
-  }
+  if (rows.length === 0) return;
+  await executor
+    .insert(incidents)
+    .select(selectRows(incidents, rows))
+    .onConflictDoUpdate({ target: incidents.id, set: EXCLUDED_COLUMNS });
 }

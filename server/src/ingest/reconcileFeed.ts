@@ -32,12 +32,15 @@ const INTERNAL_COLUMNS = new Set<Column>([
   'notifiedDepartmentIds',
 ]);
 
+function isEqualValue(first: unknown, second: unknown): boolean {
+  if (first instanceof Date && second instanceof Date) return first.getTime() === second.getTime();
+  if (Array.isArray(first) && Array.isArray(second)) return first.join() === second.join();
+  return first === second;
+}
+
 function listChangedColumns(incident: StoredIncident, stored?: StoredIncident): Column[] {
-  return (Object.keys(incident) as Column[]).filter(
-    (column) =>
-      incident[column] !== stored?.[column] &&
-      JSON.stringify(incident[column]) !== JSON.stringify(stored?.[column]),
-  );
+  const columns = Object.keys(incident) as Column[];
+  return columns.filter((column) => !isEqualValue(incident[column], stored?.[column]));
 }
 
 /** Known departments retain their order, so a reordered response changes nothing. */

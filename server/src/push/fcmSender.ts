@@ -1,3 +1,6 @@
+import type { IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { json } from 'node:stream/consumers';
 import { gaxios, JWT } from 'google-auth-library';
 import { z } from 'zod';
 import type { FcmConfig } from '../config/config.js';
@@ -12,8 +15,8 @@ const ANDROID_CHANNEL_ID = 'incidents';
 const DEFAULT_RATE_LIMIT_DELAY_MS = 60_000;
 
 interface FcmTransport {
-  /** Sends both the OAuth and the FCM requests. */
-  fetchImplementation?: typeof fetch;
+  /** Carries both the OAuth and the FCM requests. */
+  agent?: https.Agent;
   timeoutMs?: number;
 }
 
@@ -21,23 +24,24 @@ const errorBodySchema = z.object({
   error: z.object({ details: z.array(z.object({ errorCode: z.string().optional() })) }),
 });
 
-function classifyStatus(status: number, reason: string, retryAfter?: string | null): SendResult {
+function classifyStatus(status: number, reason: string, retryAfter?: string): SendResult {
   if (status !== 429 && status < 500) return { outcome: 'permanent', reason };
   const defaultDelayMs = status === 429 ? DEFAULT_RATE_LIMIT_DELAY_MS : 0;
   return { outcome: 'retryable', reason, minDelayMs: Number(retryAfter) * 1000 || defaultDelayMs };
 }
 
-async function classifyResponse(response: Response): Promise<SendResult> {
-  const body: unknown = await response.json().catch(() => null);
-  if (response.ok) return { outcome: 'sent' };
+async function classifyResponse(response: IncomingMessage): Promise<SendResult> {
+  const body: unknown = await json(response).catch(() => null);
+  const { statusCode = 0, headers } = response;
+  if (statusCode === 200) return { outcome: 'sent' };
   const details = errorBodySchema.safeParse(body).data?.error.details ?? [];
   const errorCodes = details.flatMap(({ errorCode }) => errorCode ?? []);
   // The status alone proves nothing about the token: a wrong project id causes 404 as well.
   if (errorCodes.includes('UNREGISTERED')) {
     return { outcome: 'invalid_token', invalidSince: new Date() };
   }
-  const reason = ['HTTP', response.status, ...errorCodes].join(' ');
-  return classifyStatus(response.status, reason, response.headers.get('Retry-After'));
+  const reason = ['HTTP', statusCode, ...errorCodes].join(' ');
+  return classifyStatus(statusCode, reason, headers['retry-after']);
 }
 
 function classifyAuthorizationError(error: unknown): SendResult {
@@ -61,7 +65,7 @@ function buildMessage(token: string, title: string, body: string, incidentId: st
 
 export function createFcmSender(
   { projectId, clientEmail, privateKey }: FcmConfig,
-  { fetchImplementation = fetch, timeoutMs = PROVIDER_TIMEOUT_MS }: FcmTransport = {},
+  { agent = https.globalAgent, timeoutMs = PROVIDER_TIMEOUT_MS }: FcmTransport = {},
 ): PushSender {
   const sendUrl = `https://fcm.googleapis.com/v1/projects/${encodeURIComponent(projectId)}/messages:send`;
   const authClient = new JWT({
@@ -69,16 +73,19 @@ export function createFcmSender(
     key: privateKey,
     scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
     // Retries by the library could outlast the lease; the outbox schedules them instead.
-    transporterOptions: { fetchImplementation, timeout: timeoutMs, retryConfig: { retry: 0 } },
+    transporterOptions: { agent, timeout: timeoutMs, retryConfig: { retry: 0 } },
   });
 
-  async function postMessage(message: object): Promise<Response> {
+  // `fetch` needs more CPU time per request, which limits a large fan-out.
+  async function postMessage(message: object): Promise<IncomingMessage> {
     const { token: accessToken } = await authClient.getAccessToken();
-    return fetchImplementation(sendUrl, {
-      method: 'POST',
-      headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify({ message }),
-      signal: AbortSignal.timeout(timeoutMs),
+    const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' };
+    const signal = AbortSignal.timeout(timeoutMs);
+    return new Promise((resolve, reject) => {
+      https
+        .request(sendUrl, { method: 'POST', headers, agent, signal }, resolve)
+        .on('error', reject)
+        .end(JSON.stringify({ message }));
     });
   }
 

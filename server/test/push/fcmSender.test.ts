@@ -1,8 +1,10 @@
+import { Agent } from 'node:https';
 import { text } from 'node:stream/consumers';
+import { connect } from 'node:tls';
 import { expect, test } from 'vitest';
 import { createFcmSender } from '../../src/push/fcmSender.js';
 import { decodeSignedJwt, generateServiceAccountKeyPair } from '../support/keys.js';
-import { startLoopbackServer } from '../support/loopbackServer.js';
+import { startTlsServer } from '../support/tlsServer.js';
 
 const { privateKey, publicKey } = generateServiceAccountKeyPair();
 const CREDENTIALS = { projectId: 'demo', clientEmail: 'push@example.org', privateKey };
@@ -13,20 +15,19 @@ const SENT_ANSWER = { status: 200, body: { name: 'projects/demo/messages/1' } };
 async function startMock({ sendAnswer = SENT_ANSWER, tokenAnswer = TOKEN_ANSWER, timeoutMs } = {}) {
   const tokenRequests = [];
   const sendRequests = [];
-  const origin = await startLoopbackServer(async (request, response) => {
-    const isTokenRequest = request.url === '/oauth2.googleapis.com/token';
-    const received = { url: request.url, headers: request.headers, body: await text(request) };
+  const { port, certificate } = await startTlsServer(async (request, response) => {
+    const url = `https://${request.headers.host}${request.url}`;
+    const isTokenRequest = url === 'https://oauth2.googleapis.com/token';
+    const received = { url, headers: request.headers, body: await text(request) };
     (isTokenRequest ? tokenRequests : sendRequests).push(received);
     const answer = isTokenRequest ? tokenAnswer : sendAnswer;
     if (!answer) return;
     response.writeHead(answer.status, { 'Content-Type': 'application/json', ...answer.headers });
     response.end(JSON.stringify(answer.body));
   });
-  const sender = createFcmSender(CREDENTIALS, {
-    fetchImplementation: (url, init) =>
-      fetch(`${origin}/${String(url).replace('https://', '')}`, init),
-    timeoutMs,
-  });
+  const agent = new Agent();
+  agent.createConnection = () => connect({ host: '127.0.0.1', port, ca: certificate });
+  const sender = createFcmSender(CREDENTIALS, { agent, timeoutMs });
   const sendMessage = () =>
     sender.send('device', 'Kaminbrand – Gols', 'Gols', { incidentId: 'a1' });
   return { sendMessage, tokenRequests, sendRequests };
@@ -43,7 +44,7 @@ test('posts the message with the access token to the project', async () => {
   expect(await sendMessage()).toEqual({ outcome: 'sent' });
   expect(sendRequests).toMatchObject([
     {
-      url: '/fcm.googleapis.com/v1/projects/demo/messages:send',
+      url: 'https://fcm.googleapis.com/v1/projects/demo/messages:send',
       headers: { authorization: 'Bearer access-token', 'content-type': 'application/json' },
     },
   ]);
