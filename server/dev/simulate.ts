@@ -5,7 +5,7 @@ import { exitOnStartError, StartError } from '../src/config/startError.js';
 import type { Problem } from '../src/http/problem.js';
 import { postJson } from './postJson.js';
 
-const USAGE = `Usage: npm run simulate --prefix server -- COMMAND [OPTIONS]
+const USAGE = `Usage: npm run simulate -- COMMAND [OPTIONS]
 
   incident  --state CODE [--department NAME]... [--municipality NAME] [--district-id ID]
             [--scenario NAME] [--minutes-ago N] [--omit FIELD]...

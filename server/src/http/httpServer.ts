@@ -1,8 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import { StartError } from '../config/startError.js';
 import { getErrorCode } from '../logging/describeError.js';
+import { createMessageClasses } from './messageClasses.js';
 
 /** Longer than the 60 s idle timeout of common proxies, which must close the connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -25,11 +27,12 @@ function createListenError(error: unknown, port: number): StartError {
 }
 
 export async function startHttpServer(
-  listener: RequestListener,
+  app: Express,
   port: number,
   listenAddress?: string,
 ): Promise<HttpServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const options = { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const server = createServer(options, app);
   await once(server.listen(port, listenAddress), 'listening').catch((error: unknown) => {
     throw createListenError(error, port);
   });

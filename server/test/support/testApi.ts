@@ -1,6 +1,7 @@
 import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
 import { createApp } from '../../src/http/app.js';
-import { startLoopbackServer } from './loopbackServer.js';
+import { startHttpServer } from '../../src/http/httpServer.js';
 import { createTestConfig, UNUSED_SOURCE_URL } from './testConfig.js';
 import { silentLogger } from './testDatabase.js';
 
@@ -8,5 +9,11 @@ import { silentLogger } from './testDatabase.js';
 export async function startTestApi(database, environment = {}, contextOverrides = {}) {
   const config = createTestConfig({ SOURCE_B_URL: UNUSED_SOURCE_URL, ...environment });
   const context = { config, database, logger: silentLogger, pushProviders: [] };
-  return supertest(await startLoopbackServer(createApp({ ...context, ...contextOverrides })));
+  const server = await startHttpServer(
+    createApp({ ...context, ...contextOverrides }),
+    0,
+    '127.0.0.1',
+  );
+  onTestFinished(server.close);
+  return supertest(`http://127.0.0.1:${server.port}`);
 }
