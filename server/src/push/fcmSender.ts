@@ -1,9 +1,9 @@
-import type { IncomingMessage } from 'node:http';
-import https from 'node:https';
-import { json } from 'node:stream/consumers';
+import type { ClientSessionOptions } from 'node:http2';
+import { type Agent, globalAgent } from 'node:https';
 import { gaxios, JWT } from 'google-auth-library';
 import { z } from 'zod';
 import type { FcmConfig } from '../config/config.js';
+import { Http2Client, type Http2Response } from './http2Client.js';
 import {
   NOTIFICATION_TTL_MS,
   PROVIDER_TIMEOUT_MS,
@@ -15,8 +15,8 @@ const ANDROID_CHANNEL_ID = 'incidents';
 const DEFAULT_RATE_LIMIT_DELAY_MS = 60_000;
 
 interface FcmTransport {
-  /** Carries both the OAuth and the FCM requests. */
-  agent?: https.Agent;
+  oauthAgent?: Agent;
+  sessionOptions?: ClientSessionOptions;
   timeoutMs?: number;
 }
 
@@ -30,18 +30,25 @@ function classifyStatus(status: number, reason: string, retryAfter?: string): Se
   return { outcome: 'retryable', reason, minDelayMs: Number(retryAfter) * 1000 || defaultDelayMs };
 }
 
-async function classifyResponse(response: IncomingMessage): Promise<SendResult> {
-  const body: unknown = await json(response).catch(() => null);
-  const { statusCode = 0, headers } = response;
-  if (statusCode === 200) return { outcome: 'sent' };
-  const details = errorBodySchema.safeParse(body).data?.error.details ?? [];
-  const errorCodes = details.flatMap(({ errorCode }) => errorCode ?? []);
+/** A proxy in front of FCM can answer with any body. */
+function listErrorCodes(body: string): string[] {
+  try {
+    const { details } = errorBodySchema.parse(JSON.parse(body)).error;
+    return details.flatMap(({ errorCode }) => errorCode ?? []);
+  } catch {
+    return [];
+  }
+}
+
+function classifyResponse({ status, headers, body }: Http2Response): SendResult {
+  if (status === 200) return { outcome: 'sent' };
+  const errorCodes = listErrorCodes(body);
   // The status alone proves nothing about the token: a wrong project id causes 404 as well.
   if (errorCodes.includes('UNREGISTERED')) {
     return { outcome: 'invalid_token', invalidSince: new Date() };
   }
-  const reason = ['HTTP', statusCode, ...errorCodes].join(' ');
-  return classifyStatus(statusCode, reason, headers['retry-after']);
+  const reason = ['HTTP', status, ...errorCodes].join(' ');
+  return classifyStatus(status, reason, headers['retry-after']);
 }
 
 function classifyAuthorizationError(error: unknown): SendResult {
@@ -65,28 +72,27 @@ function buildMessage(token: string, title: string, body: string, incidentId: st
 
 export function createFcmSender(
   { projectId, clientEmail, privateKey }: FcmConfig,
-  { agent = https.globalAgent, timeoutMs = PROVIDER_TIMEOUT_MS }: FcmTransport = {},
+  { oauthAgent = globalAgent, sessionOptions, timeoutMs = PROVIDER_TIMEOUT_MS }: FcmTransport = {},
 ): PushSender {
-  const sendUrl = `https://fcm.googleapis.com/v1/projects/${encodeURIComponent(projectId)}/messages:send`;
+  const client = new Http2Client('https://fcm.googleapis.com', timeoutMs, sessionOptions);
+  const sendPath = `/v1/projects/${encodeURIComponent(projectId)}/messages:send`;
   const authClient = new JWT({
     email: clientEmail,
     key: privateKey,
     scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
     // Retries by the library could outlast the lease; the outbox schedules them instead.
-    transporterOptions: { agent, timeout: timeoutMs, retryConfig: { retry: 0 } },
+    transporterOptions: { agent: oauthAgent, timeout: timeoutMs, retryConfig: { retry: 0 } },
   });
 
-  // `fetch` needs more CPU time per request, which limits a large fan-out.
-  async function postMessage(message: object): Promise<IncomingMessage> {
+  async function postMessage(message: object): Promise<Http2Response> {
     const { token: accessToken } = await authClient.getAccessToken();
-    const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' };
-    const signal = AbortSignal.timeout(timeoutMs);
-    return new Promise((resolve, reject) => {
-      https
-        .request(sendUrl, { method: 'POST', headers, agent, signal }, resolve)
-        .on('error', reject)
-        .end(JSON.stringify({ message }));
-    });
+    const headers = {
+      ':method': 'POST',
+      ':path': sendPath,
+      authorization: `Bearer ${accessToken}`,
+      'content-type': 'application/json',
+    };
+    return client.sendRequest(headers, JSON.stringify({ message }));
   }
 
   return {
@@ -95,5 +101,6 @@ export function createFcmSender(
         classifyResponse,
         classifyAuthorizationError,
       ),
+    close: () => client.close(),
   };
 }

@@ -15,9 +15,8 @@ import {
 import { NOTIFICATION_TTL_MS, type PushSender, type SendResult } from './pushSender.js';
 import { getNextAttemptAt } from './retrySchedule.js';
 
-/** Node's HTTPS agent retains this many idle connections, so none is opened twice. */
-export const MAX_CONCURRENT_SENDS = 256;
-const BUSY_DELAY_MS = 10;
+export const MAX_CONCURRENT_SENDS = 500;
+const BUSY_DELAY_MS = 20;
 const IDLE_DELAY_MS = 250;
 const ERROR_DELAY_MS = 2000;
 

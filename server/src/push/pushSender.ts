@@ -22,7 +22,7 @@ export interface PushSender {
     body: string,
     data: { incidentId: string },
   ): Promise<SendResult>;
-  close?(): Promise<void>;
+  close?(): Promise<void> | void;
 }
 
 export type PushSenders = ReadonlyMap<PushProvider, PushSender>;

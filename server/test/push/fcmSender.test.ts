@@ -1,7 +1,7 @@
 import { Agent } from 'node:https';
 import { text } from 'node:stream/consumers';
 import { connect } from 'node:tls';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createFcmSender } from '../../src/push/fcmSender.js';
 import { decodeSignedJwt, generateServiceAccountKeyPair } from '../support/keys.js';
 import { startTlsServer } from '../support/tlsServer.js';
@@ -16,18 +16,30 @@ async function startMock({ sendAnswer = SENT_ANSWER, tokenAnswer = TOKEN_ANSWER,
   const tokenRequests = [];
   const sendRequests = [];
   const { port, certificate } = await startTlsServer(async (request, response) => {
-    const url = `https://${request.headers.host}${request.url}`;
+    const url = `https://${request.authority ?? request.headers.host}${request.url}`;
     const isTokenRequest = url === 'https://oauth2.googleapis.com/token';
-    const received = { url, headers: request.headers, body: await text(request) };
+    const received = {
+      url,
+      stream: request.stream,
+      headers: request.headers,
+      body: await text(request),
+    };
     (isTokenRequest ? tokenRequests : sendRequests).push(received);
     const answer = isTokenRequest ? tokenAnswer : sendAnswer;
     if (!answer) return;
     response.writeHead(answer.status, { 'Content-Type': 'application/json', ...answer.headers });
     response.end(JSON.stringify(answer.body));
   });
-  const agent = new Agent();
-  agent.createConnection = () => connect({ host: '127.0.0.1', port, ca: certificate });
-  const sender = createFcmSender(CREDENTIALS, { agent, timeoutMs });
+  const createConnection = (ALPNProtocols) =>
+    connect({ host: '127.0.0.1', port, ca: certificate, ALPNProtocols });
+  const sender = createFcmSender(CREDENTIALS, {
+    oauthAgent: Object.assign(new Agent(), {
+      createConnection: () => createConnection(['http/1.1']),
+    }),
+    sessionOptions: { createConnection: () => createConnection(['h2']) },
+    timeoutMs,
+  });
+  onTestFinished(() => sender.close());
   const sendMessage = () =>
     sender.send('device', 'Kaminbrand – Gols', 'Gols', { incidentId: 'a1' });
   return { sendMessage, tokenRequests, sendRequests };
@@ -44,7 +56,7 @@ test('posts the message with the access token to the project', async () => {
   expect(await sendMessage()).toEqual({ outcome: 'sent' });
   expect(sendRequests).toMatchObject([
     {
-      url: 'https://fcm.googleapis.com/v1/projects/demo/messages:send',
+      url: 'https://fcm.googleapis.com:443/v1/projects/demo/messages:send',
       headers: { authorization: 'Bearer access-token', 'content-type': 'application/json' },
     },
   ]);
@@ -124,5 +136,17 @@ test.each([
 test.each(['sendAnswer', 'tokenAnswer'])('a missing %s rejects after the timeout', async (name) => {
   const { sendMessage } = await startMock({ [name]: null, timeoutMs: 200 });
 
-  await expect(sendMessage()).rejects.toThrow(/timeout|abort/i);
+  await expect(sendMessage()).rejects.toThrow(/no response|abort/i);
+});
+
+test('a lost connection rejects its request and is replaced for later ones', async () => {
+  const { sendMessage, sendRequests } = await startMock({ sendAnswer: null });
+
+  // More requests than the client has connections.
+  for (let requestCount = 1; requestCount <= 7; requestCount++) {
+    const result = sendMessage();
+    await expect.poll(() => sendRequests.length).toBe(requestCount);
+    sendRequests.at(-1).stream.session.destroy();
+    await expect(result).rejects.toThrow();
+  }
 });
