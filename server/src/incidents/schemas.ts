@@ -108,5 +108,6 @@ export const getHistoryRoute = {
       incidents: z.array(incidentSchema),
     })
     .meta({ id: 'History' }),
+  cacheControl: SHARED_CACHE_CONTROL,
   errors: { 400: '`state` or `date` is invalid.', ...DATABASE_UNAVAILABLE },
 } satisfies RouteDefinition;
