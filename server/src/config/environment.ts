@@ -13,8 +13,8 @@ export type Environment = Record<string, string | undefined>;
 /** The variables of the optional `.env` file, overridden by those of the process. */
 export function readEnvironment(): Environment {
   const filePath = path.join(PROJECT_DIRECTORY, '.env');
-  const fileVariables = existsSync(filePath) ? parseEnv(readFileSync(filePath, 'utf8')) : {};
-  return { ...fileVariables, ...process.env };
+  const content = existsSync(filePath) ? new TextDecoder().decode(readFileSync(filePath)) : '';
+  return { ...parseEnv(content), ...process.env };
 }
 
 /** Treats a blank variable as unset. The error never quotes a value, which may be a credential. */

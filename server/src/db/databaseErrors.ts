@@ -3,8 +3,8 @@ import pg from 'pg';
 import { StartError } from '../config/startError.js';
 import { getErrorCode, unwrapQueryError } from '../logging/describeError.js';
 
-/** SQLSTATE classes: connection, authorization, catalog, resources, object state, intervention. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|28|3D|53|55|57)/;
+/** Classes: connection, authorization, catalog, rollback, resources, object state, intervention. */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|28|3D|40|53|55|57)/;
 const INVALID_AUTHORIZATION_CLASS = '28';
 const INVALID_CATALOG_NAME = '3D000';
 

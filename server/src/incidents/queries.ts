@@ -2,7 +2,6 @@ import {
   and,
   arrayContains,
   count,
-  desc,
   eq,
   getTableColumns,
   gte,
@@ -37,16 +36,23 @@ async function loadDepartmentNames(
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
+function compareNewestFirst(first: Incident, second: Incident): number {
+  if (first.alarmAt === second.alarmAt) return first.id < second.id ? -1 : 1;
+  return first.alarmAt > second.alarmAt ? -1 : 1;
+}
+
 /** The unexpired incidents that match all `conditions`, newest first. */
 async function listIncidents(database: Database, ...conditions: SQL[]): Promise<Incident[]> {
   const rows = await database
     .select({ incident: PUBLISHED_FIELDS })
     .from(incidents)
-    .where(and(...conditions, not(matchExpired(new Date()))))
-    .orderBy(desc(incidents.alarmAt), incidents.id);
+    .where(and(...conditions, not(matchExpired(new Date()))));
   const departmentIds = rows.flatMap(({ incident }) => incident.departmentIds);
   const departmentNames = await loadDepartmentNames(database, departmentIds);
-  return rows.map(({ incident }) => attachDepartments(incident, departmentNames));
+  // Without ORDER BY, PostgreSQL streams the rows, and parsing overlaps with the query.
+  return rows
+    .map(({ incident }) => attachDepartments(incident, departmentNames))
+    .sort(compareNewestFirst);
 }
 
 export function listIncidentsById(database: Database, ids: string[]): Promise<Incident[]> {

@@ -6,7 +6,7 @@ import type { PushProvider } from '../subscriptions/schemas.js';
 import { NOTIFICATION_TTL_MS } from './pushSender.js';
 
 /** Longer than any send takes. Afterwards another worker assumes that the claimant has died. */
-export const LEASE_DURATION_MS = 30_000;
+const LEASE_DURATION_MS = 30_000;
 
 export interface ClaimedNotification {
   id: number;
