@@ -21,7 +21,7 @@ const DEFAULT_POLL_INTERVAL_MS = 2000;
 interface SimulationOptions {
   config: Config;
   environment: Environment;
-  /** Starts from an empty database, lists only commanded incidents and drops the database at the end. */
+  /** Lists only commanded incidents, in a new database that is dropped at the end. */
   isDeterministic: boolean;
   logger: Logger;
 }

@@ -7,7 +7,7 @@ const MIN_COMPRESSED_BYTES = 1024;
 
 const compressWithGzip = promisify(gzip);
 
-/** A response body that is serialized, hashed and compressed at most once, however often it is sent. */
+/** A body that is serialized, hashed and compressed at most once, however often it is sent. */
 export class PreparedBody<Content> {
   /** Lets the compiler check a prepared body against a route's response schema. */
   declare private readonly content: Content;

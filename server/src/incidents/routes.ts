@@ -1,6 +1,7 @@
 import type { IRouter } from 'express';
-import { addRoute } from '../http/addRoute.js';
+import { addRoute, type RouteResponse } from '../http/addRoute.js';
 import { ProblemError } from '../http/problem.js';
+import { ResponseCache } from '../http/responseCache.js';
 import type { RouteContext } from '../http/routeContext.js';
 import { loadSourceOverviews } from '../states/sourceStatus.js';
 import { listIncidentsById, listIncidentsOfDay } from './queries.js';
@@ -13,12 +14,15 @@ export function addIncidentRoutes(router: IRouter, { config, database }: RouteCo
     return incident;
   });
 
-  addRoute(router, getHistoryRoute, async ({ query }) => {
-    const [sources, incidents] = await Promise.all([
-      loadSourceOverviews(database, config.sourceUrls),
-      listIncidentsOfDay(database, query.state, query.date),
-    ]);
-    const recordedSince = sources[query.state].stored?.firstOkAt?.toISOString() ?? null;
-    return { recordedSince, incidents };
-  });
+  const historyCache = new ResponseCache<RouteResponse<typeof getHistoryRoute>>();
+  addRoute(router, getHistoryRoute, ({ query }) =>
+    historyCache.getBody(`${query.state} ${query.date}`, async () => {
+      const [sources, incidents] = await Promise.all([
+        loadSourceOverviews(database, config.sourceUrls),
+        listIncidentsOfDay(database, query.state, query.date),
+      ]);
+      const recordedSince = sources[query.state].stored?.firstOkAt?.toISOString() ?? null;
+      return { recordedSince, incidents };
+    }),
+  );
 }

@@ -1,34 +1,36 @@
 import type { IRouter } from 'express';
-import { addRoute } from '../http/addRoute.js';
-import { cacheResponse } from '../http/cacheResponse.js';
+import { addRoute, type RouteResponse } from '../http/addRoute.js';
+import { ResponseCache } from '../http/responseCache.js';
 import type { RouteContext } from '../http/routeContext.js';
 import { countActiveIncidents, listActiveIncidents } from '../incidents/queries.js';
 import { getStateIncidentsRoute } from '../incidents/schemas.js';
 import { getStatesRoute } from './schemas.js';
 import { loadSourceOverviews } from './sourceStatus.js';
-import { mapStateCodes, STATE_CODES, STATES } from './states.js';
+import { STATE_CODES, STATES } from './states.js';
 
 /** Both routes read the source status first, so `lastOkAt` is never newer than the incidents. */
 export function addStateRoutes(router: IRouter, { config, database }: RouteContext): void {
-  const getIncidentsByState = mapStateCodes((stateCode) =>
-    cacheResponse(async () => {
+  const incidentsCache = new ResponseCache<RouteResponse<typeof getStateIncidentsRoute>>();
+  addRoute(router, getStateIncidentsRoute, ({ params: { code } }) =>
+    incidentsCache.getBody(code, async () => {
       const sources = await loadSourceOverviews(database, config.sourceUrls);
-      const incidents = await listActiveIncidents(database, stateCode);
-      return { stateCode, ...sources[stateCode].status, incidents };
+      const incidents = await listActiveIncidents(database, code);
+      return { stateCode: code, ...sources[code].status, incidents };
     }),
   );
-  addRoute(router, getStateIncidentsRoute, ({ params }) => getIncidentsByState[params.code]());
 
-  const getStates = cacheResponse(async () => {
-    const sources = await loadSourceOverviews(database, config.sourceUrls);
-    const activeCounts = await countActiveIncidents(database);
-    const states = STATE_CODES.map((code) => ({
-      code,
-      ...STATES[code],
-      ...sources[code].status,
-      activeIncidentCount: activeCounts.get(code) ?? 0,
-    }));
-    return { states };
-  });
-  addRoute(router, getStatesRoute, getStates);
+  const statesCache = new ResponseCache<RouteResponse<typeof getStatesRoute>>();
+  addRoute(router, getStatesRoute, () =>
+    statesCache.getBody('all', async () => {
+      const sources = await loadSourceOverviews(database, config.sourceUrls);
+      const activeCounts = await countActiveIncidents(database);
+      const states = STATE_CODES.map((code) => ({
+        code,
+        ...STATES[code],
+        ...sources[code].status,
+        activeIncidentCount: activeCounts.get(code) ?? 0,
+      }));
+      return { states };
+    }),
+  );
 }

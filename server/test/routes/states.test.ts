@@ -102,7 +102,20 @@ describe('the source status', () => {
   });
 });
 
-describe.each(['/states', '/states/B/incidents'])('caching of %s', (path) => {
+const CACHED_PATHS = ['/states', '/states/B/incidents', '/history?state=B&date=2026-05-12'];
+
+test.each([
+  ['/states/OO/incidents', '/states/B/incidents'],
+  ['/history?state=OO&date=2026-05-12', '/history?state=B&date=2026-05-12'],
+  ['/history?state=B&date=2026-05-11', '/history?state=B&date=2026-05-12'],
+])('%s is not answered from the cache of %s', async (path, cachedPath) => {
+  await ingestNow(ROWS);
+  await api.get(cachedPath);
+
+  expect((await api.get(path)).body.incidents).toEqual([]);
+});
+
+describe.each(CACHED_PATHS)('caching of %s', (path) => {
   test('requests within a second share one response', async () => {
     const firstResponse = await api.get(path);
     await ingestNow(ROWS);
