@@ -15,7 +15,8 @@ export async function generateServiceWorker(webDirectory: string): Promise<void>
     swDest: path.join(webDirectory, 'service-worker.js'),
     globDirectory: webDirectory,
     globPatterns: ['**/*.{html,js,css,ttf,svg,png,webmanifest}'],
-    globIgnores: ['link-preview.png'],
+    // Only link previews and the installation use these.
+    globIgnores: ['link-preview.png', 'icons/*-512.png'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 5_000_000,
     navigateFallback: '/index.html',
