@@ -45,6 +45,16 @@ test('a department is found and starred by keyboard', async ({ page, backend }) 
   await expect(page.getByTestId('favorites')).toContainText('Gols');
 });
 
+test('the space bar selects a theme', async ({ page }) => {
+  await page.goto('/settings');
+  const darkOption = page.getByRole('radio', { name: 'Dark' });
+
+  await tabToElement(page, darkOption);
+  await page.keyboard.press('Space');
+
+  await expect(darkOption).toBeChecked();
+});
+
 test('the focused control has a ring', async ({ page }) => {
   await page.goto('/');
   const button = page.getByRole('button', { name: 'My location' });
@@ -52,4 +62,16 @@ test('the focused control has a ring', async ({ page }) => {
   await tabToElement(page, button);
 
   await expect(button).toHaveCSS('outline', 'rgb(8, 112, 146) solid 2px');
+});
+
+test('the focus skips the controls of an inactive tab', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByTestId('outline-map')).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden="true"] :focus').count()).toBe(0);
+  }
 });

@@ -16,6 +16,7 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { useAppSelector } from '@/store/hooks';
 import { FONT_FAMILY, TAB_BAR_HEIGHT, useAppTheme } from '@/theme';
 import type { TabParamList } from './routes';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -30,6 +31,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={({ route }) => ({
         headerShown: false,

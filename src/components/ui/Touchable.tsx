@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,17 +13,29 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+const SPACE_KEY_ROLES: TouchableProps['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
+
 /** The base of every control: a button role and feedback when hovered, pressed or disabled. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+  const { role, disabled, onPress } = pressableProps;
+
+  // react-native-web lets the space bar press only a button.
+  function handleKeyDown(event: GestureResponderEvent & { key: string }): void {
+    if (event.key !== ' ' || disabled || !SPACE_KEY_ROLES.includes(role)) return;
+    event.preventDefault();
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
+      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       {...pressableProps}
       style={({ hovered, pressed }) => [
         style,
         hovered && styles.hovered,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
     />
   );
