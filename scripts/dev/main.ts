@@ -20,15 +20,23 @@ const { values: flags } = parseArgs({
   options: {
     /** Replaces the server with the API stand-in. */
     'stand-in': { type: 'boolean' },
-    // The remaining flags are those of server/dev/main.ts.
+    // Flags of server/dev/main.ts.
     live: { type: 'boolean' },
     deterministic: { type: 'boolean' },
+    // Flags of `expo start`.
+    android: { type: 'boolean' },
+    ios: { type: 'boolean' },
+    clear: { type: 'boolean' },
   },
 });
 
 const apiEntry = flags['stand-in']
   ? { directory: PROJECT_DIRECTORY, file: 'dev/apiStandIn/main.ts' }
   : { directory: SERVER_DIRECTORY, file: 'dev/main.ts' };
+
+function forwardFlags(...names: (keyof typeof flags)[]): string[] {
+  return names.filter((name) => flags[name]).map((name) => `--${name}`);
+}
 
 function assertServerPackagesInstalled(): void {
   const names = Object.keys({ ...serverPackage.dependencies, ...serverPackage.devDependencies });
@@ -52,7 +60,8 @@ async function main(processes: ProcessGroup): Promise<void> {
   }
 
   // Expo starts second, so that a start error of the API is the only output.
-  processes.startProcess('The API', ['--import', 'tsx', apiEntry.file, ...process.argv.slice(2)], {
+  const apiArguments = ['--import', 'tsx', apiEntry.file, ...forwardFlags('live', 'deterministic')];
+  processes.startProcess('The API', apiArguments, {
     cwd: apiEntry.directory,
     env: { ...environment, PORT: String(apiPort) },
   });
@@ -63,7 +72,8 @@ async function main(processes: ProcessGroup): Promise<void> {
   );
 
   copyPublicDirectory();
-  processes.startProcess('Expo', [EXPO_EXECUTABLE, 'start', 'dev', '--port', String(expoPort)], {
+  const expoFlags = ['--port', String(expoPort), ...forwardFlags('android', 'ios', 'clear')];
+  processes.startProcess('Expo', [EXPO_EXECUTABLE, 'start', 'dev', ...expoFlags], {
     cwd: PROJECT_DIRECTORY,
     env: {
       ...EXPO_OFFLINE_VARIABLES,
