@@ -29,11 +29,12 @@
       #root {
         display: flex;
       }
-      /* Inset, because scroll containers would clip a ring outside a full-width row. */
+      /* Two colors contrast with any fill. Scroll containers would clip a ring outside a row. */
       :focus-visible {
         outline: 2px solid;
-        outline-color: light-dark(#087092, #5db8de);
+        outline-color: light-dark(#11181c, #ecedee);
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px light-dark(#ffffff, #151718);
       }
       #splash {
         max-width: 24em;
@@ -63,7 +64,7 @@
           <p lang="en">
             Einsatzblick needs JavaScript. Turn it on in your browser and reload the page.
           </p>
-          <p>Kein offizieller Alarmierungsdienst · Notruf 122</p>
+          <p>Kein offizieller Alarmierungsdienst<br />Notruf 122</p>
         </noscript>
       </div>
     </div>

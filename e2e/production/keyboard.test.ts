@@ -61,7 +61,7 @@ test('the focused control has a ring', async ({ page }) => {
 
   await tabToElement(page, button);
 
-  await expect(button).toHaveCSS('outline', 'rgb(8, 112, 146) solid 2px');
+  await expect(button).toHaveCSS('outline', 'rgb(17, 24, 28) solid 2px');
 });
 
 test('the focus skips the controls of an inactive tab', async ({ page }) => {
