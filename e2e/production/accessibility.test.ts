@@ -54,6 +54,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.goto('/');
       await page.getByRole('button', { name: 'Emergency 122' }).click();
       await expect(page.getByRole('dialog')).toBeVisible();
+      // Text has less contrast while it fades in.
+      await expect.poll(() => page.evaluate(() => document.getAnimations().length)).toBe(0);
 
       expect(await listSeriousViolations(page)).toEqual([]);
     });

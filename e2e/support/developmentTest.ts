@@ -11,7 +11,7 @@ export const test = browserTest.extend<{ backend: Backend }, { devSession: DevSe
       withDevSession(['dev', '--deterministic'], async (session) => {
         // Metro builds the bundle on the first request.
         const page = await browser.newPage();
-        await page.goto(session.expoUrl, { waitUntil: 'networkidle', timeout: BUNDLE_TIMEOUT_MS });
+        await page.goto(session.expoUrl, { timeout: BUNDLE_TIMEOUT_MS });
         await page.close();
         await provide(session);
       }),
