@@ -17,12 +17,17 @@ const MAX_RESTING_FRACTION = 0.68;
 /** Height over width at which Lower Austria fits at full width, above the legend. */
 const SUFFICIENT_MAP_ASPECT_RATIO = 1.06;
 
+export interface SheetHeights {
+  collapsed: number;
+  resting: number;
+}
+
 /** At rest, the sheet shows what comes first in the list, and more rows if the map has room to spare. */
 export function useSheetHeights(
   { status, incidents }: StateFeed,
   handleHeight: number,
   statusBarHeight: number,
-): { collapsed: number; resting: number } {
+): SheetHeights {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasIntroduction = useAppSelector((state) => !state.settings.isIntroductionDismissed);

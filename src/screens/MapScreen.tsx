@@ -14,6 +14,7 @@ import { useListFilter } from '@/hooks/useListFilter';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useMapFeed } from '@/hooks/useMapFeed';
 import { usePageTitle } from '@/hooks/usePageTitle';
+import { useViewSubscription } from '@/hooks/useViewSubscription';
 import type { StateCode } from '@/services/api';
 import { useAppDispatch } from '@/store/hooks';
 import { updateSettings } from '@/store/settings';
@@ -32,6 +33,7 @@ export function MapScreen({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const hasPanel = useIsWideLayout() || width / height >= MIN_PANEL_ASPECT_RATIO;
+  const screenRef = useViewSubscription(suppressClickAfterDrag);
   const { stateCode } = route.params;
   const feed = useMapFeed(stateCode);
   const list = useListFilter(stateCode, feed.incidents);
@@ -50,7 +52,7 @@ export function MapScreen({
   const Layout = hasPanel ? PanelLayout : SheetLayout;
   return (
     <View
-      ref={suppressClickAfterDrag}
+      ref={screenRef}
       role="main"
       style={[
         styles.screen,

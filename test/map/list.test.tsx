@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { SHEET_INDEX } from '@/hooks/useSheetHeights';
 import { getTimestampMinutesAgo } from '../../dev/apiStandIn/sampleData';
 import { pressButton, pressElement } from '../support/launchApp';
-import { dragSheet } from './support/actions';
+import { dragSheet, tapDistrict } from './support/actions';
 import { BADEN, NO_COORDINATES } from './support/fixtures';
 import { openMap } from './support/openMap';
 import {
@@ -77,6 +78,15 @@ test('the expanded sheet hides the map from screen readers', async () => {
   await dragSheet('expanded');
 
   expect(listMarkers()).toHaveLength(0);
+});
+
+test('tapping a district raises the collapsed sheet', async () => {
+  await openMap([BADEN]);
+  await dragSheet('collapsed');
+
+  await tapDistrict(BADEN);
+
+  expect(screen.getByTestId('bottom-sheet').props.animatedIndex.get()).toBe(SHEET_INDEX.resting);
 });
 
 test.each([

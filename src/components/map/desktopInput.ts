@@ -29,7 +29,7 @@ export function subscribeToWheel(_view: View, _onWheel: () => void): (() => void
   return undefined;
 }
 
-/** A ref callback. On phones, a recognized gesture already cancels the press that it began on. */
+/** On phones, a recognized gesture already cancels the press that it began on. */
 export function suppressClickAfterDrag(_view: View): (() => void) | undefined {
   return undefined;
 }

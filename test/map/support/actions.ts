@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SHEET_INDEX } from '@/hooks/useSheetHeights';
@@ -46,8 +46,9 @@ export function tapDistrict(location) {
   return pressElement(screen.getAllByTestId(`district-${location.districtId}`)[0]);
 }
 
-export async function dragSheet(position) {
-  fireEvent(screen.getByTestId('bottom-sheet'), 'change', SHEET_INDEX[position]);
+export async function dragSheet(snapPointName) {
+  screen.getByTestId('bottom-sheet').props.animatedIndex.set(SHEET_INDEX[snapPointName]);
+  await advanceTime();
   await finishAnimations();
 }
 

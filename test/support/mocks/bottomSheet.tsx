@@ -1,11 +1,13 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 export { FlatList as BottomSheetFlatList } from 'react-native';
 
-/** Unlike the library's mock, it renders the handle and reports index changes. */
+/** Unlike the library's mock, it renders the handle, moves at once and exposes the sheet's props. */
 export default function BottomSheet({ ref, handleComponent: Handle, children, ...sheetProps }) {
-  useImperativeHandle(ref, () => ({ snapToIndex: sheetProps.onChange }));
+  const { index, animatedIndex, onChange } = sheetProps;
+  useImperativeHandle(ref, () => ({ snapToIndex: (nextIndex) => animatedIndex.set(nextIndex) }));
+  useEffect(() => onChange(index), [index, onChange]);
   return (
     <View testID="bottom-sheet" {...sheetProps}>
       <Handle />

@@ -20,15 +20,24 @@ const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 10 }
 /** The browser has no pull-to-refresh, and the sheet would ignore downward drags for it. */
 const HAS_PULL_TO_REFRESH = Platform.OS !== 'web';
 
+interface ActiveIncidentListProps extends MapScreenModel {
+  isInSheet: boolean;
+  maxItemCount?: number;
+}
+
 export function ActiveIncidentList({
   isInSheet,
+  maxItemCount,
   ...model
-}: MapScreenModel & { isInSheet: boolean }): ReactNode {
+}: ActiveIncidentListProps): ReactNode {
   const { t } = useTranslation();
   const { feed, list, manualRefresh } = model;
   const today = useToday();
   const openIncident = useOpenIncident();
-  const items = useMemo(() => createListItems(list.incidents), [list.incidents]);
+  const items = useMemo(
+    () => createListItems(list.incidents).slice(0, maxItemCount),
+    [list.incidents, maxItemCount],
+  );
   const activeTag = feed.status === 'current' ? undefined : 'stale';
 
   const renderItem = useCallback(
