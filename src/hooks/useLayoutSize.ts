@@ -15,3 +15,14 @@ export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => voi
   }, []);
   return [size, handleLayout];
 }
+
+/** Like `useLayoutSize`, but renders again only if the height differs from `expectedHeight`. */
+export function useLayoutHeight(
+  expectedHeight: number,
+): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(expectedHeight);
+  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height > 0) setHeight(Math.round(layout.height));
+  }, []);
+  return [height, handleLayout];
+}

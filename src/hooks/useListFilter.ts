@@ -34,5 +34,5 @@ export function useListFilter(stateCode: StateCode, allIncidents: Incident[]): F
     }, [filter]),
   );
 
-  return { filter, incidents, setFilter };
+  return useMemo(() => ({ filter, incidents, setFilter }), [filter, incidents]);
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { api, type StateCode } from '@/services/api';
 import { useAppDispatch } from '@/store/hooks';
 import { useStateFeed, type StateFeed } from './useStateFeed';
@@ -6,14 +6,18 @@ import { useStateFeed, type StateFeed } from './useStateFeed';
 /** The feed of the Map screen, whose `refresh` also updates the counts of the other states. */
 export function useMapFeed(stateCode: StateCode): StateFeed {
   const dispatch = useAppDispatch();
-  const { refresh: refreshIncidents, ...feed } = useStateFeed(stateCode);
+  const feed = useStateFeed(stateCode);
+  const { incidents, omittedIncidentCount, lastOkAt, refresh: refreshIncidents } = feed;
+  // However recent it is, a truncated snapshot cannot tell which districts have no incident.
+  const status = feed.status === 'current' && omittedIncidentCount > 0 ? 'outdated' : feed.status;
 
   const refresh = useCallback(() => {
     dispatch(api.util.prefetch('getStates', undefined, { force: true }));
     return refreshIncidents();
   }, [dispatch, refreshIncidents]);
 
-  // However recent it is, a truncated snapshot cannot tell which districts have no incident.
-  const isTruncated = feed.status === 'current' && feed.omittedIncidentCount > 0;
-  return { ...feed, status: isTruncated ? 'outdated' : feed.status, refresh };
+  return useMemo(
+    () => ({ stateCode, status, incidents, omittedIncidentCount, lastOkAt, refresh }),
+    [stateCode, status, incidents, omittedIncidentCount, lastOkAt, refresh],
+  );
 }

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,7 +37,11 @@ export function MapScreen({
   const { stateCode } = route.params;
   const feed = useMapFeed(stateCode);
   const list = useListFilter(stateCode, feed.incidents);
-  const manualRefresh = useManualRefresh(feed.refresh);
+  const { isRefreshing, startRefresh } = useManualRefresh(feed.refresh);
+  const manualRefresh = useMemo(
+    () => ({ isRefreshing, startRefresh }),
+    [isRefreshing, startRefresh],
+  );
 
   usePageTitle(t(`common.states.${stateCode}`));
   useEffect(() => {

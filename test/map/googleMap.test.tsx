@@ -88,6 +88,15 @@ test('a gesture is not answered with a camera move', async () => {
   expect(animateToRegion).not.toHaveBeenCalled();
 });
 
+test('a move that a marker press caused offers the way back to the whole state', async () => {
+  await openMap([], { mapKind: 'google' });
+
+  fireEvent(getMapView(), 'markerPress');
+  fireEvent(getMapView(), 'regionChangeComplete', ZOOMED_REGION, { isGesture: false });
+
+  expect(screen.getByRole('button', { name: 'Show the whole state' })).toBeVisible();
+});
+
 test('a theme change mounts a new map at the same region', async () => {
   await openMap([], { mapKind: 'google' });
   await moveGoogleMap(ZOOMED_REGION);

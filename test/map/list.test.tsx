@@ -4,7 +4,7 @@ import { getTimestampMinutesAgo } from '../../dev/apiStandIn/sampleData';
 import { pressButton, pressElement } from '../support/launchApp';
 import { dragSheet, tapDistrict } from './support/actions';
 import { BADEN, NO_COORDINATES } from './support/fixtures';
-import { openMap } from './support/openMap';
+import { finishAnimations, openMap } from './support/openMap';
 import {
   listDistrictFills,
   listMarkers,
@@ -68,6 +68,7 @@ test('keyboard focus in the list expands the sheet', async () => {
   await openMap([BADEN]);
 
   fireEvent(screen.getByTestId('incident-list'), 'focus');
+  await finishAnimations();
 
   expect(screen.getByTestId('sheet-handle')).toBeExpanded();
 });

@@ -67,5 +67,5 @@ test('the first row waits neither for the map nor for a sheet animation', async 
 
   expect(listRows()).toHaveLength(1);
   expect(listShapes()).toHaveLength(0);
-  expect(screen.getByTestId('bottom-sheet')).toHaveProp('animationConfigs', { duration: 0 });
+  expect(screen.getByTestId('bottom-sheet')).toHaveProp('mountAnimation', { duration: 0 });
 });

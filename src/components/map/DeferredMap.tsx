@@ -8,7 +8,9 @@ import type { MapScreenModel } from './mapScreenModel';
 
 type DeferredMapProps = Pick<MapScreenModel, 'feed' | 'list'> &
   Omit<MapFrame, 'size'> &
-  Pick<ViewProps, 'onFocus' | 'importantForAccessibility' | 'accessibilityElementsHidden'>;
+  Pick<ViewProps, 'onFocus' | 'importantForAccessibility' | 'accessibilityElementsHidden'> & {
+    isListVisible: boolean;
+  };
 
 const SuspendedMapArea = memo(function SuspendedMapArea(props: MapAreaProps): ReactNode {
   return (
@@ -24,6 +26,7 @@ export function DeferredMap({
   list,
   topInset,
   bottomInset,
+  isListVisible,
   ...viewProps
 }: DeferredMapProps): ReactNode {
   const palette = useMapPalette();
@@ -38,7 +41,7 @@ export function DeferredMap({
       onLayout={handleLayout}
       {...viewProps}
     >
-      {size && (
+      {size && isListVisible && (
         <SuspendedMapArea
           feed={mapFeed}
           size={size}

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useCameraControl } from '@/hooks/useCameraControl';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutHeight } from '@/hooks/useLayoutSize';
 import { useMapPressHandlers } from '@/hooks/useMapPressHandlers';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { TOUCH_TARGET_SIZE } from '@/theme';
@@ -51,8 +51,8 @@ export function MapArea({
   onFilterChange,
 }: MapAreaProps): ReactNode {
   const content = useMemo(() => createMapContent(feed), [feed]);
-  const [legendSize, handleLegendLayout] = useLayoutSize();
-  const legendInset = (legendSize?.height ?? DEFAULT_LEGEND_HEIGHT) + OVERLAY_MARGIN;
+  const [legendHeight, measureLegend] = useLayoutHeight(DEFAULT_LEGEND_HEIGHT);
+  const legendInset = legendHeight + OVERLAY_MARGIN;
   const viewport = useMemo(
     () => createViewport({ size, topInset, bottomInset: bottomInset + legendInset }),
     [size, topInset, bottomInset, legendInset],
@@ -85,7 +85,7 @@ export function MapArea({
         onGestureEnd={camera.recordGesture}
         {...pressHandlers}
       />
-      <Animated.View style={[styles.legend, offsetStyle]} onLayout={handleLegendLayout}>
+      <Animated.View style={[styles.legend, offsetStyle]} onLayout={measureLegend}>
         <MapLegend content={content} />
         <MapCredit />
       </Animated.View>

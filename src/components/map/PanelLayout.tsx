@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutHeight } from '@/hooks/useLayoutSize';
 import { createThemedStyles, SPACING } from '@/theme';
 import { DeferredMap } from './DeferredMap';
 import { ActiveIncidentList } from './list/ActiveIncidentList';
@@ -9,10 +9,10 @@ import type { MapScreenModel } from './mapScreenModel';
 import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
 
 /** The list as a panel beside the map. */
-export function PanelLayout(model: MapScreenModel): ReactNode {
+export const PanelLayout = memo(function PanelLayout(model: MapScreenModel): ReactNode {
   const styles = useStyles();
   const { feed, list, manualRefresh } = model;
-  const [statusBarSize, measureStatusBar] = useLayoutSize();
+  const [topInset, measureStatusBar] = useLayoutHeight(MIN_STATUS_BAR_HEIGHT);
   return (
     <View style={styles.layout}>
       <View testID="side-panel" style={styles.panel}>
@@ -24,16 +24,11 @@ export function PanelLayout(model: MapScreenModel): ReactNode {
       </View>
       <View style={styles.map}>
         <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
-        <DeferredMap
-          feed={feed}
-          list={list}
-          topInset={statusBarSize?.height ?? MIN_STATUS_BAR_HEIGHT}
-          bottomInset={0}
-        />
+        <DeferredMap isListVisible feed={feed} list={list} topInset={topInset} bottomInset={0} />
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((palette) => ({
   layout: { flex: 1, flexDirection: 'row' },

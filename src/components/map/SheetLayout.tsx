@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type FocusEvent } from 'react-native';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutHeight } from '@/hooks/useLayoutSize';
 import { SHEET_INDEX, useSheetHeights } from '@/hooks/useSheetHeights';
 import { SPACING } from '@/theme';
 import { DeferredMap } from './DeferredMap';
@@ -13,14 +13,14 @@ import type { MapScreenModel } from './mapScreenModel';
 import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
 
 /** The list in a sheet over the map. It precedes the map in the keyboard's order. */
-export function SheetLayout(model: MapScreenModel): ReactNode {
+export const SheetLayout = memo(function SheetLayout(model: MapScreenModel): ReactNode {
   const { feed, list, manualRefresh } = model;
   const sheet = useSheetControl();
   const isFocused = useIsFocused();
-  const [statusBarSize, measureStatusBar] = useLayoutSize();
-  const [handleSize, measureHandle] = useLayoutSize();
-  const topInset = statusBarSize?.height ?? MIN_STATUS_BAR_HEIGHT;
-  const heights = useSheetHeights(feed, handleSize?.height ?? DEFAULT_HANDLE_HEIGHT, topInset);
+  const [topInset, measureStatusBar] = useLayoutHeight(MIN_STATUS_BAR_HEIGHT);
+  const [handleHeight, measureHandle] = useLayoutHeight(DEFAULT_HANDLE_HEIGHT);
+  const heights = useSheetHeights(feed, handleHeight, topInset);
+  const [hasSheetAppeared, setHasSheetAppeared] = useState(false);
   const isCollapsed = sheet.index === SHEET_INDEX.collapsed;
   const isExpanded = sheet.index === SHEET_INDEX.expanded;
 
@@ -41,10 +41,12 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
           heights={heights}
           topInset={topInset + SPACING.xs}
 
+          onPositioned={() => setHasSheetAppeared(true)}
           onHandleLayout={measureHandle}
         />
       )}
       <DeferredMap
+        isListVisible={hasSheetAppeared}
         feed={feed}
         list={list}
         topInset={topInset}
@@ -55,6 +57,6 @@ export function SheetLayout(model: MapScreenModel): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ layout: { flex: 1 } });

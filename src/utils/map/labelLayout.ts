@@ -31,6 +31,8 @@ export interface LabelRequest {
   id: string;
   color: string;
   haloColor: string;
+  /** Backs the text with a box in `haloColor`, which stays legible across a border. */
+  hasBox?: boolean;
   /** Marks the anchor with a dot. */
   hasDot?: boolean;
   /** In order of preference. */

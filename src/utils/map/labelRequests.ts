@@ -15,7 +15,7 @@ import type { MapMarker } from './markers';
 import { UNITS_PER_KILOMETER } from './projection';
 
 // In map units per pixel: towns appear below the first, and names grow below the first two.
-const DETAIL_RESOLUTION = 2.6;
+export const DETAIL_RESOLUTION = 2.6;
 const MEDIUM_RESOLUTION = 5;
 
 // In pixels.
@@ -25,6 +25,7 @@ const MARKER_GAP = 15;
 /** How far a name may extend beyond its area. The smaller tolerances are tried first. */
 const OVERFLOW_TOLERANCES = [0, 5, 11].map((kilometers) => kilometers * UNITS_PER_KILOMETER);
 
+const CENTRAL_FRACTION = 0.85;
 const COUNT_SEPARATOR = '\u00a0·\u00a0';
 
 function getDistrictFontSize(resolution: number): number {
@@ -60,7 +61,10 @@ function listDistrictOptions(
     return [...nameOptions.map((option) => ({ ...option, ...besideCluster })), ...nameOptions];
   }
   if (count === null) return nameOptions;
-  return [...nameOptions, { text: { lines: [count], fontSize: fontSize + 2, isBold }, anchors }];
+  // Near a border, a count without a name could belong to either district.
+  const centralAnchors = anchors.slice(0, Math.ceil(anchors.length * CENTRAL_FRACTION));
+  const countText = { lines: [count], fontSize: fontSize + 2, isBold };
+  return [...nameOptions, { text: countText, anchors: centralAnchors }];
 }
 
 /** Districts with incidents come first, so that they get the free positions. */
@@ -76,7 +80,8 @@ function listDistrictLabels(
   ].map((summary) => {
     const { fill, label } = getDistrictColors(palette, summary.level, status);
     const options = listDistrictOptions(summary, markers, resolution);
-    return { id: summary.district.id, color: label, haloColor: fill, options };
+    const hasBox = summary.incidents.length > 0;
+    return { id: summary.district.id, color: label, haloColor: fill, hasBox, options };
   });
 }
 

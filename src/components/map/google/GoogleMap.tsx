@@ -37,6 +37,8 @@ function ThemedGoogleMap({
   onOutsidePress,
 }: GoogleMapProps & { theme: 'light' | 'dark' }): ReactNode {
   const mapRef = useRef<MapView>(null);
+  // iOS ignores `moveOnMarkerPress`  and centers the marker, which counts as the user's move.
+  const wasMarkerPressedRef = useRef(false);
   const [initialRegion] = useState(() => toRegion(target.bounds));
   const [visibleBounds, setVisibleBounds] = useState(target.bounds);
   const [isReady, setIsReady] = useState(false);
@@ -46,6 +48,7 @@ function ThemedGoogleMap({
 
   useEffect(() => {
     if (!isPadded || target.isFromGesture) return undefined;
+    wasMarkerPressedRef.current = false;
     // A view command can overtake the props of the same commit, so it waits for the next frame.
     const frame = requestAnimationFrame(() =>
       mapRef.current?.animateToRegion(toRegion(target.bounds)),
@@ -73,10 +76,13 @@ function ThemedGoogleMap({
         setIsReady(true);
         onReady();
       }}
+      onMarkerPress={() => {
+        wasMarkerPressedRef.current = true;
+      }}
       onRegionChangeComplete={(region, { isGesture }) => {
         const bounds = toBounds(region);
         setVisibleBounds(bounds);
-        if (isGesture) onGestureEnd(bounds);
+        if (isGesture || wasMarkerPressedRef.current) onGestureEnd(bounds);
       }}
     >
       <GooglePolygons

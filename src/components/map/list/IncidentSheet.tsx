@@ -20,6 +20,7 @@ interface IncidentSheetProps {
   control: SheetControl;
   heights: SheetHeights;
   topInset: number;
+  onPositioned: () => void;
   onHandleLayout: ViewProps['onLayout'];
 }
 
@@ -28,6 +29,7 @@ export function IncidentSheet({
   control: { index, snapToIndex, sheetProps },
   heights: { collapsed, resting },
   topInset,
+  onPositioned,
   onHandleLayout,
 }: IncidentSheetProps): ReactNode {
   const [initialIndex] = useState(index);
@@ -57,7 +59,8 @@ export function IncidentSheet({
         ...model,
         isExpanded,
         onToggle: () => snapToIndex(isExpanded ? SHEET_INDEX.resting : SHEET_INDEX.expanded),
-        onLayout: onHandleLayout,
+        onLayout: onPositioned,
+        onHandleLayout,
       }}
     >
       <BottomSheet
@@ -75,7 +78,10 @@ export function IncidentSheet({
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
         backdropComponent={SheetBackdrop}
-        onChange={() => setIsPositioned(true)}
+        onChange={() => {
+          setIsPositioned(true);
+          onPositioned();
+        }}
       >
         <View ref={contentRef} style={styles.content} onFocus={expandOnFocus}>
           <ActiveIncidentList

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Text } from 'react-native-svg';
+import Svg, { Rect, Text } from 'react-native-svg';
 import { FONT_FAMILY } from '@/theme';
 import { expandBounds, getSize } from '@/utils/map/geometry';
 import type { MapLabel } from '@/utils/map/labelLayout';
@@ -9,6 +9,8 @@ import { LABEL_LINE_HEIGHT } from '@/utils/map/labelText';
 const HALO_WIDTH = 3;
 /** Room for the halo and for an error in the estimated text size. */
 const PADDING = 8;
+const BOX_PADDING = 1.5;
+const BOX_RADIUS = 5;
 const DOT_SIZE = 5;
 /** From the top of a line to its baseline, in em. */
 const BASELINE = 0.92;
@@ -17,6 +19,8 @@ const BASELINE = 0.92;
 export function LabelGraphic({ label }: { label: MapLabel }): ReactNode {
   const { text, color, haloColor, offset } = label;
   const size = getSize(expandBounds(label.screenBounds, PADDING));
+  const boxSize = getSize(expandBounds(label.screenBounds, BOX_PADDING));
+  const boxInset = PADDING - BOX_PADDING;
   const renderLines = (paint: { fill: string; stroke?: string }): ReactNode =>
     text.lines.map((line, index) => (
       <Text
@@ -44,7 +48,11 @@ export function LabelGraphic({ label }: { label: MapLabel }): ReactNode {
         ]}
       >
         <Svg {...size} strokeWidth={HALO_WIDTH} strokeLinejoin="round">
-          {renderLines({ fill: haloColor, stroke: haloColor })}
+          {label.hasBox ? (
+            <Rect x={boxInset} y={boxInset} {...boxSize} rx={BOX_RADIUS} fill={haloColor} />
+          ) : (
+            renderLines({ fill: haloColor, stroke: haloColor })
+          )}
           {renderLines({ fill: color })}
         </Svg>
       </View>

@@ -1,14 +1,15 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { G } from 'react-native-svg';
 import { useMapPalette } from '@/hooks/useMapPalette';
 import { getDistrictColors } from '@/theme/mapColors';
 import type { Camera } from '@/utils/map/camera';
-import { isCoveredState, listOtherStates, STATE_SHAPES, type Shape } from '@/utils/map/geography';
+import { listOtherStates, STATE_SHAPES, type Shape } from '@/utils/map/geography';
 import type { Size } from '@/utils/map/geometry';
 import type { MapContent } from '@/utils/map/mapContent';
 import { getDrawingBounds } from '@/utils/map/overscan';
 import { formatViewBox } from '@/utils/map/svgPaths';
 import { Hatching } from './Hatching';
+import { OtherStateShape } from './OtherStateShape';
 import { ShapePath } from './ShapePath';
 
 const SELECTION_STROKE_WIDTH = 2.5;
@@ -39,7 +40,6 @@ export const MapShapes = memo(function MapShapes({
   ...size
 }: MapShapesProps): ReactNode {
   const palette = useMapPalette();
-  const { otherState } = palette;
   const { resolution } = camera;
   const drawingBounds = getDrawingBounds(camera, size);
   const drawing = { drawingBounds, resolution };
@@ -59,22 +59,7 @@ export const MapShapes = memo(function MapShapes({
       strokeLinejoin="round"
     >
       {listOtherStates(stateCode).map((shape) => (
-        <Fragment key={shape.code}>
-          <ShapePath
-            testID={`state-${shape.code}`}
-            shape={shape}
-            fill={otherState.fill}
-            stroke={otherState.outline}
-          />
-          {!isCoveredState(shape.code) && (
-            <Hatching
-              testID={`hatching-${shape.code}`}
-              shape={shape}
-              hatch={{ color: otherState.hatchColor, pattern: 'diagonal' }}
-              {...drawing}
-            />
-          )}
-        </Fragment>
+        <OtherStateShape key={shape.code} shape={shape} {...drawing} />
       ))}
       {coloredDistricts.map(({ district, fill, outline }) => (
         <ShapePath
