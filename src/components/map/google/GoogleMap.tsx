@@ -37,7 +37,7 @@ function ThemedGoogleMap({
   onOutsidePress,
 }: GoogleMapProps & { theme: 'light' | 'dark' }): ReactNode {
   const mapRef = useRef<MapView>(null);
-  // iOS ignores `moveOnMarkerPress`  and centers the marker, which counts as the user's move.
+  // iOS ignores `moveOnMarkerPress` and centers the marker, which counts as the user's move.
   const wasMarkerPressedRef = useRef(false);
   const [initialRegion] = useState(() => toRegion(target.bounds));
   const [visibleBounds, setVisibleBounds] = useState(target.bounds);

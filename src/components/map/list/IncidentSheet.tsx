@@ -59,8 +59,7 @@ export function IncidentSheet({
         ...model,
         isExpanded,
         onToggle: () => snapToIndex(isExpanded ? SHEET_INDEX.resting : SHEET_INDEX.expanded),
-        onLayout: onPositioned,
-        onHandleLayout,
+        onLayout: onHandleLayout,
       }}
     >
       <BottomSheet
