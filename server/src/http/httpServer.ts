@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { StartError } from '../config/startError.js';
 import { getErrorCode } from '../logging/describeError.js';
-import { createMessageClasses } from './messageClasses.js';
 
 /** Longer than the 60 s idle timeout of common proxies, which must close the connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -31,8 +30,7 @@ export async function startHttpServer(
   port: number,
   listenAddress?: string,
 ): Promise<HttpServer> {
-  const options = { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
-  const server = createServer(options, app);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(server.listen(port, listenAddress), 'listening').catch((error: unknown) => {
     throw createListenError(error, port);
   });
