@@ -2,7 +2,7 @@ import express, { type IRouter, type RequestHandler } from 'express';
 import type { z } from 'zod';
 import { parseInput } from './parseInput.js';
 import { PreparedBody } from './preparedBody.js';
-import type { RouteDefinition } from './routeDefinition.js';
+import { convertToExpressPath, type RouteDefinition } from './routeDefinition.js';
 
 export const MAX_BODY_KILOBYTES = 16;
 
@@ -30,9 +30,8 @@ export function addRoute<Definition extends RouteDefinition>(
   middleware: RequestHandler[] = [],
 ): void {
   const { method, path, params, query, body, cacheControl = 'no-cache' } = definition;
-  const expressPath = path.replace(/\{(\w+)\}/g, ':$1');
   const handlers = body ? [...middleware, parseJsonBody] : middleware;
-  router[method](expressPath, ...handlers, async (request, response) => {
+  router[method](convertToExpressPath(path), ...handlers, async (request, response) => {
     const input = {
       // An invalid path parameter identifies no resource.
       params: params && parseInput(params, request.params, 404),

@@ -8,18 +8,19 @@ import { addSubscriptionRoutes } from '../subscriptions/routes.js';
 import { addAppLinkRoutes } from '../web/appLinks.js';
 import { addWebRoutes } from '../web/routes.js';
 import { createErrorHandler } from './errorHandler.js';
-import { createOpenApiDocument } from './openApi.js';
+import { createOpenApiDocument, ROUTE_DEFINITIONS } from './openApi.js';
 import { PreparedBody } from './preparedBody.js';
 import { ProblemError } from './problem.js';
 import type { RouteContext } from './routeContext.js';
-import { createSecurityHeaders } from './securityHeaders.js';
+import { createBaseSecurityHeaders, createPageSecurityHeaders } from './securityHeaders.js';
+import { rejectUnsupportedMethods } from './unsupportedMethods.js';
 
 /** `middleware` runs before every route. */
 export function createApp(context: RouteContext, middleware: RequestHandler[] = []): Express {
   const app = express();
   app.disable('x-powered-by');
   app.set('trust proxy', context.config.trustProxy);
-  app.use(createSecurityHeaders(context.config.publicUrl), ...middleware);
+  app.use(createBaseSecurityHeaders(context.config.publicUrl), ...middleware);
 
   addStateRoutes(app, context);
   addIncidentRoutes(app, context);
@@ -29,7 +30,10 @@ export function createApp(context: RouteContext, middleware: RequestHandler[] = 
   addHealthRoute(app, context);
   const openApiDocument = PreparedBody.fromJson(createOpenApiDocument());
   app.get('/openapi.json', (request, response) => openApiDocument.send(request, response));
+  rejectUnsupportedMethods(app, ROUTE_DEFINITIONS);
   addAppLinkRoutes(app, context.config.appLinks);
+
+  app.use(createPageSecurityHeaders(context.config.publicUrl));
   addWebRoutes(app, context);
 
   app.use(() => {

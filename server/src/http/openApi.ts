@@ -21,11 +21,20 @@ export const ROUTE_DEFINITIONS: RouteDefinition[] = [
   getHealthRoute,
 ];
 
-function describeResponses({ response, errors }: RouteDefinition): RouteConfig['responses'] {
+const INVALID_PATH = { 400: 'The path has an invalid percent-encoding.' };
+
+function describeResponses({
+  params,
+  response,
+  errors,
+}: RouteDefinition): RouteConfig['responses'] {
   const responses: RouteConfig['responses'] = response
-    ? { 200: { description: 'OK', content: { 'application/json': { schema: response } } } }
+    ? {
+        200: { description: 'OK', content: { 'application/json': { schema: response } } },
+        304: { description: 'The `ETag` in `If-None-Match` is current.' },
+      }
     : { 204: { description: 'No content' } };
-  for (const [status, description] of Object.entries(errors)) {
+  for (const [status, description] of Object.entries({ ...(params && INVALID_PATH), ...errors })) {
     responses[status] = {
       description,
       content: { 'application/problem+json': { schema: problemSchema } },

@@ -18,6 +18,10 @@ export interface RouteDefinition {
   errors: Record<number, string>;
 }
 
+export function convertToExpressPath(openApiPath: string): string {
+  return openApiPath.replace(/\{(\w+)\}/g, ':$1');
+}
+
 /** An incident or department id in a request. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'must be an id as this API returns it');
 

@@ -1,20 +1,26 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-export function createSecurityHeaders(publicUrl: string): RequestHandler {
-  // Over plain HTTP, browsers ignore HSTS and log a console error for an opener policy.
-  const isHttps = publicUrl.startsWith('https:');
-  return helmet({
-    strictTransportSecurity: isHttps && { includeSubDomains: false },
-    crossOriginOpenerPolicy: isHttps,
-    xFrameOptions: { action: 'deny' },
-    // These concern retired plug-ins, Internet Explorer or features that the page does not use.
-    originAgentCluster: false,
-    xDnsPrefetchControl: false,
-    xDownloadOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-    contentSecurityPolicy: {
+function isHttps(publicUrl: string): boolean {
+  return publicUrl.startsWith('https:');
+}
+
+/** For every response. A browser that opens one as a document may load and run nothing. */
+export function createBaseSecurityHeaders(publicUrl: string): RequestHandler[] {
+  return [
+    helmet.contentSecurityPolicy({
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    }),
+    helmet.xContentTypeOptions(),
+    ...(isHttps(publicUrl) ? [helmet.strictTransportSecurity({ includeSubDomains: false })] : []),
+  ];
+}
+
+/** For the browser version, in addition to the base headers, whose policy it replaces. */
+export function createPageSecurityHeaders(publicUrl: string): RequestHandler[] {
+  return [
+    helmet.contentSecurityPolicy({
       // The defaults allow foreign fonts and styles, and break plain HTTP by upgrading requests.
       useDefaults: false,
       directives: {
@@ -27,6 +33,11 @@ export function createSecurityHeaders(publicUrl: string): RequestHandler {
         formAction: ["'none'"],
         frameAncestors: ["'none'"],
       },
-    },
-  });
+    }),
+    helmet.crossOriginResourcePolicy(),
+    helmet.referrerPolicy(),
+    helmet.xFrameOptions({ action: 'deny' }),
+    // Over plain HTTP, browsers log a console error for an opener policy.
+    ...(isHttps(publicUrl) ? [helmet.crossOriginOpenerPolicy()] : []),
+  ];
 }

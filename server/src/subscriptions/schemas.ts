@@ -18,6 +18,7 @@ const pushTokenSchema = z
 const SUBSCRIPTION_ERRORS = {
   400: 'The body is invalid.',
   413: 'The body exceeds 16 KB.',
+  415: 'The charset or `Content-Encoding` of the body is not supported.',
   ...RATE_LIMITED,
   ...DATABASE_UNAVAILABLE,
 };

@@ -8,20 +8,22 @@ const { database } = await setUpTestDatabase();
 setUpFrozenClock();
 
 describe('security headers', () => {
-  test.each(['/', BUNDLE_PATH, '/states/B/incidents', '/unknown'])(
-    '%s has a content security policy and no cookie',
-    async (path) => {
-      const api = await startTestApi(database, { WEB_DIRECTORY: writeWebExport() });
+  test.each([
+    ['/', 'self'],
+    [BUNDLE_PATH, 'self'],
+    ['/unknown', 'self'],
+    ['/states/B/incidents', 'none'],
+  ])("%s has default-src '%s', nosniff and no cookie", async (path, defaultSource) => {
+    const api = await startTestApi(database, { WEB_DIRECTORY: writeWebExport() });
 
-      const { headers } = await api.get(path);
+    const { headers } = await api.get(path);
 
-      expect(headers['content-security-policy']).toMatch(
-        /default-src '(self|none)';.*frame-ancestors 'none'/,
-      );
-      expect(headers['x-content-type-options']).toBe('nosniff');
-      expect(headers).not.toHaveProperty('set-cookie');
-    },
-  );
+    expect(headers['content-security-policy']).toMatch(
+      new RegExp(`^default-src '${defaultSource}';.*frame-ancestors 'none'$`),
+    );
+    expect(headers['x-content-type-options']).toBe('nosniff');
+    expect(headers).not.toHaveProperty('set-cookie');
+  });
 
   test('a plain HTTP origin is not forced to HTTPS', async () => {
     const environment = { WEB_DIRECTORY: writeWebExport(), PUBLIC_URL: 'http://localhost:3000' };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { ROUTE_DEFINITIONS } from '../../src/http/openApi.js';
+import { createOpenApiDocument, ROUTE_DEFINITIONS } from '../../src/http/openApi.js';
 import { startTestApi } from '../support/testApi.js';
 import { setUpTestDatabase } from '../support/testDatabase.js';
 import { writeWebExport } from '../support/webExport.js';
@@ -128,3 +128,24 @@ test.each(ROUTE_DEFINITIONS.filter((definition) => definition.body))(
     await fc.assert(property, PROPERTY_OPTIONS);
   },
 );
+
+test.each([
+  ['post', '/states/B/incidents', 'GET, HEAD'],
+  ['get', '/subscription', 'PUT, DELETE'],
+])('%s %s is a 405 that allows %s', async (method, path, allow) => {
+  expect(await api[method](path)).toMatchObject({
+    status: 405,
+    type: 'application/problem+json',
+    headers: { allow },
+  });
+});
+
+test.each([
+  [304, 'get', '/states', { 'If-None-Match': '*' }],
+  [400, 'get', '/incidents/{id}', {}],
+  [415, 'put', '/subscription', { 'Content-Type': 'application/json; charset=latin1' }],
+])('the status %i of %s %s is documented', async (status, method, path, headers) => {
+  await api[method](path.replace('{id}', '%FF')).set(headers).expect(status);
+
+  expect(createOpenApiDocument().paths[path][method].responses).toHaveProperty(`${status}`);
+});
