@@ -25,13 +25,7 @@ export function selectRows<Target extends Table>(
   return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as input${columnDefinitions}`;
 }
 
-/** A JSON object of the given columns, with instants formatted as by `Date.toISOString`. */
-export function buildJsonObject<Result>(columnEntries: [key: string, Column][]): SQL<Result> {
-  const keysAndValues = columnEntries.flatMap(([key, column]) => [
-    sql.raw(`'${key}'`),
-    column.dataType === 'date'
-      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-      : column,
-  ]);
-  return sql<Result>`json_build_object${keysAndValues}`;
+/** Formats an instant as `Date.toISOString` does. */
+export function formatInstant(column: Column): SQL {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

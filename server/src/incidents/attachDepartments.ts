@@ -11,5 +11,5 @@ export function attachDepartments(
     const name = departmentNames.get(id);
     return name === undefined ? [] : { id, name };
   });
-  return Object.assign(incident, { departments });
+  return { ...incident, departments };
 }

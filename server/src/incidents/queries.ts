@@ -2,15 +2,17 @@ import {
   and,
   arrayContains,
   count,
+  desc,
   eq,
   getTableColumns,
   gte,
   lt,
   not,
   type SQL,
+  sql,
 } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
-import { buildJsonObject, matchAny } from '../db/queryFragments.js';
+import { formatInstant, matchAny } from '../db/queryFragments.js';
 import { departments } from '../db/schema/departments.js';
 import { incidents } from '../db/schema/incidents.js';
 import type { StateCode } from '../states/states.js';
@@ -19,9 +21,14 @@ import { attachDepartments, type IncidentWithoutNames } from './attachDepartment
 import { matchExpired } from './retention.js';
 import { type Incident, incidentSchema } from './schemas.js';
 
-/** Built by PostgreSQL, which takes half the time of mapping each column in Drizzle. */
-const PUBLISHED_FIELDS = buildJsonObject<IncidentWithoutNames>(
-  Object.entries(getTableColumns(incidents)).filter(([key]) => key in incidentSchema.shape),
+/** The columns that the API publishes, with its field names and time format. */
+const PUBLISHED_FIELDS = Object.fromEntries(
+  Object.entries(getTableColumns(incidents))
+    .filter(([key]) => key in incidentSchema.shape)
+    .map(([key, column]) => [
+      key,
+      (column.dataType === 'date' ? formatInstant(column) : sql`${column}`).as(key),
+    ]),
 );
 
 async function loadDepartmentNames(
@@ -36,23 +43,19 @@ async function loadDepartmentNames(
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-function compareNewestFirst(first: Incident, second: Incident): number {
-  if (first.alarmAt === second.alarmAt) return first.id < second.id ? -1 : 1;
-  return first.alarmAt > second.alarmAt ? -1 : 1;
-}
-
 /** The unexpired incidents that match all `conditions`, newest first. */
 async function listIncidents(database: Database, ...conditions: SQL[]): Promise<Incident[]> {
-  const rows = await database
-    .select({ incident: PUBLISHED_FIELDS })
-    .from(incidents)
-    .where(and(...conditions, not(matchExpired(new Date()))));
-  const departmentIds = rows.flatMap(({ incident }) => incident.departmentIds);
+  // `execute` skips Drizzle's mapping of each value, which these rows do not need.
+  const { rows } = await database.execute<IncidentWithoutNames>(
+    database
+      .select(PUBLISHED_FIELDS)
+      .from(incidents)
+      .where(and(...conditions, not(matchExpired(new Date()))))
+      .orderBy(desc(incidents.alarmAt), incidents.id),
+  );
+  const departmentIds = rows.flatMap((incident) => incident.departmentIds);
   const departmentNames = await loadDepartmentNames(database, departmentIds);
-  // Without ORDER BY, PostgreSQL streams the rows, and parsing overlaps with the query.
-  return rows
-    .map(({ incident }) => attachDepartments(incident, departmentNames))
-    .sort(compareNewestFirst);
+  return rows.map((incident) => attachDepartments(incident, departmentNames));
 }
 
 export function listIncidentsById(database: Database, ids: string[]): Promise<Incident[]> {
