@@ -35,6 +35,8 @@ function buildMatchConditions(searchText: string): (SQL | undefined)[] {
     matchWordPrefixes(sql`concat(' ', ${searchName})`),
     matchWordPrefixes(sql`concat(' ', ${searchName}, ' ', ${searchMunicipality})`),
     like(joinedName, `%${joinedWords}%`),
+    // Folding shortens words, so a partly typed one ("Sank") can match only the original name.
+    like(sql`lower(${name} collate "C")`, `%${searchText}%`),
   ];
 }
 

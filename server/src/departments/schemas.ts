@@ -28,7 +28,7 @@ export const searchDepartmentsRoute = {
   summary: 'Search departments, best match first',
   method: 'get',
   path: '/departments',
-  query: z.object({ q: z.string().trim().min(2).max(100) }),
+  query: z.object({ q: z.string().trim().normalize().min(2).max(100) }),
   response: z
     .object({
       departments: z.array(departmentSchema),

@@ -60,6 +60,18 @@ describe('search', () => {
     expect(await searchNames(query)).toEqual([expectedName]);
   });
 
+  test.each([
+    ['Sank', 'Sankt Margarethen'],
+    ['erbrunn', 'Bad Sauerbrunn'],
+    ['Neufeld an der Leitha', 'Neufeld a.d. Leitha'],
+    ['Neufeld a. d. Leitha', 'Neufeld an der Leitha'],
+    ['Siget in der Wart', 'Siget i.d. Wart'],
+  ])('the partial or differently abbreviated "%s" finds %s', async (query, name) => {
+    await storeNames(['Gols', name]);
+
+    expect(await searchNames(query)).toEqual([name]);
+  });
+
   test('ranks an exact name, a prefix, a word, the municipality and a substring in this order', async () => {
     await storeNames(['Altbaden', 'Alland bei Baden', 'Baden-Leesdorf', 'Baden']);
     await upsertDepartments(database, [createDepartment('Weikersdorf', { municipality: 'Baden' })]);
@@ -93,7 +105,7 @@ describe('search', () => {
     expect([body.departments.length, body.hasMore]).toEqual([50, hasMore]);
   });
 
-  test.each(['', 'q=B', 'q=%20B%20'])('?%s is a 400 that names q', async (query) => {
+  test.each(['', 'q=B', 'q=%20B%20', 'q=o%CC%88'])('?%s is a 400 that names q', async (query) => {
     const { body } = await api.get(`/departments?${query}`);
 
     expect(body).toMatchObject({ status: 400, detail: expect.stringMatching(/^q: /) });
