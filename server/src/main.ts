@@ -11,6 +11,8 @@ async function main(): Promise<void> {
   const server = await startServer({ config, logger, pushSenders: createPushSenders(config) });
   await waitForShutdownSignal();
   await server.stop();
+  // A stalled connection to a push provider never closes and would keep the process running.
+  process.exit(0);
 }
 
 await main().catch(exitOnStartError);

@@ -8,6 +8,7 @@ import {
 } from './pushSender.js';
 
 const HTTPS_PORT = 443;
+const TIMEOUT_ERROR_MESSAGE = 'apn write timeout';
 const RATE_LIMIT_DELAY_MS = 60_000;
 /** Apple asks for this delay after a 5xx status. */
 const SERVER_ERROR_DELAY_MS = 15 * 60_000;
@@ -34,15 +35,19 @@ export function createApnsSender(
   config: ApnsConfig,
   connectionOptions: Pick<apn.ProviderOptions, 'ca' | 'requestTimeout'> = {},
 ): PushSender {
-  const provider = new apn.Provider({
-    token: { key: config.privateKey, keyId: config.keyId, teamId: config.teamId },
-    address: config.host,
-    port: Number(config.host.split(':')[1] ?? HTTPS_PORT),
-    requestTimeout: PROVIDER_TIMEOUT_MS,
-    // The outbox schedules retries.
-    connectionRetryLimit: 0,
-    ...connectionOptions,
-  });
+  function createProvider(): apn.Provider {
+    return new apn.Provider({
+      token: { key: config.privateKey, keyId: config.keyId, teamId: config.teamId },
+      address: config.host,
+      port: Number(config.host.split(':')[1] ?? HTTPS_PORT),
+      requestTimeout: PROVIDER_TIMEOUT_MS,
+      // The outbox schedules retries.
+      connectionRetryLimit: 0,
+      ...connectionOptions,
+    });
+  }
+
+  let currentProvider = createProvider();
   return {
     async send(token, title, body, { incidentId }) {
       const notification = new apn.Notification();
@@ -56,9 +61,15 @@ export function createApnsSender(
         aps: { alert: { title, body }, sound: 'default' },
         body: { incidentId },
       };
+      const provider = currentProvider;
       const [failure] = (await provider.send(notification, token)).failed;
+      // The library never replaces a stalled connection, so every later send would time out too.
+      if (failure?.error?.message === TIMEOUT_ERROR_MESSAGE && provider === currentProvider) {
+        currentProvider = createProvider();
+        void provider.shutdown();
+      }
       return failure ? classifyFailure(failure) : { outcome: 'sent' };
     },
-    close: () => provider.shutdown(),
+    close: () => currentProvider.shutdown(),
   };
 }

@@ -9,10 +9,12 @@ import { createIncidentId } from '../../src/incidents/incidentId.js';
 import { countPendingNotifications } from '../../src/push/outboxStore.js';
 import { upsertSubscription } from '../../src/subscriptions/queries.js';
 import { generateApnsKeyPair } from '../support/keys.js';
+import { startStalledServer } from '../support/loopbackServer.js';
 import { renderBurgenlandFeed, startMockSource } from '../support/mockSource.js';
 import { spawnServer } from '../support/serverProcess.js';
 import { writeTemporaryFiles } from '../support/temporaryFiles.js';
 import { setUpTestDatabase } from '../support/testDatabase.js';
+import { countListedIncidents } from '../support/testServer.js';
 import { startTlsServer } from '../support/tlsServer.js';
 
 const { database, databaseUrl } = await setUpTestDatabase();
@@ -90,6 +92,27 @@ test('a server killed during fan-out repeats only the message in flight, with it
   await expect
     .poll(() => pushRequests.slice(2).map(({ token, collapseId }) => [token, collapseId]))
     .toEqual([['slow', createIncidentId('B', '1')]]);
+});
+
+test('a running server takes over the polls of one that is killed', async () => {
+  const source = await startMockSource(renderBurgenlandFeed([1]));
+  const firstServer = spawnServer({ ...environment, SOURCE_B_URL: source.url });
+  await expect.poll(() => source.requestCount).toBeGreaterThan(0);
+  const api = await spawnServer({ ...environment, SOURCE_B_URL: source.url }).waitForApi();
+
+  await firstServer.sendSignal('SIGKILL');
+  source.setBody(renderBurgenlandFeed([1, 2]));
+
+  await expect.poll(() => countListedIncidents(api)).toBe(2);
+});
+
+test('SIGTERM ends the process while a provider connection is stalled', async () => {
+  await upsertSubscription(database, 'apns:device', ['b-gols']);
+  const provider = await startStalledServer();
+  const server = spawnServer({ ...environment, APNS_HOST: provider.host });
+  await expect.poll(() => provider.connectionCount).toBeGreaterThan(0);
+
+  expect((await server.sendSignal('SIGTERM')).exitCode).toBe(0);
 });
 
 test('SIGTERM records a running send before the process exits', async () => {

@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createApnsSender } from '../../src/push/apnsSender.js';
 import { getTimeAtMinute, setClockToMinute, setUpFrozenClock } from '../support/clock.js';
 import { decodeSignedJwt, generateApnsKeyPair } from '../support/keys.js';
+import { startStalledServer } from '../support/loopbackServer.js';
 import { startTlsServer } from '../support/tlsServer.js';
 
 setUpFrozenClock();
@@ -14,6 +15,7 @@ const CREDENTIALS = {
   teamId: 'TEAM123456',
   bundleId: 'at.einsatzblick.app',
 };
+const MESSAGE = ['0a1b', 'Kaminbrand – Gols', 'Gols', { incidentId: 'a1' }];
 
 function createResponder(status, body) {
   return (response) => response.writeHead(status).end(body && JSON.stringify(body));
@@ -30,7 +32,7 @@ async function startMock(sendAnswer = createResponder(200), connectionOptions = 
     { ca: [certificate], ...connectionOptions },
   );
   onTestFinished(() => sender.close());
-  const sendMessage = () => sender.send('0a1b', 'Kaminbrand – Gols', 'Gols', { incidentId: 'a1' });
+  const sendMessage = () => sender.send(...MESSAGE);
   return { sendMessage, requests };
 }
 
@@ -127,4 +129,15 @@ test('a connection that closes before the answer is retryable', async () => {
   const { sendMessage } = await startMock((response) => response.stream.session.destroy());
 
   expect(await sendMessage()).toMatchObject({ outcome: 'retryable' });
+});
+
+test('a send after a timeout uses a new connection', async () => {
+  const server = await startStalledServer();
+  const sender = createApnsSender({ ...CREDENTIALS, host: server.host }, { requestTimeout: 200 });
+  onTestFinished(() => sender.close());
+
+  await sender.send(...MESSAGE);
+  await sender.send(...MESSAGE);
+
+  await expect.poll(() => server.connectionCount).toBe(2);
 });
