@@ -23,7 +23,7 @@ export interface LabelOption {
   anchors: Point[];
   /** Puts the text this many pixels beside its anchor instead of centering it there. */
   gap?: number;
-  /** The text may extend beyond `shape` by `tolerance` map units on either side. */
+  /** The text may extend beyond `shape` by `tolerance` map units on each side. */
   container?: { shape: Shape; tolerance: number };
 }
 
@@ -80,15 +80,13 @@ export function layoutLabels(
 
   function isContained(screenBounds: Bounds, { container }: LabelOption): boolean {
     if (!container) return true;
-    const center = getCenter(screenBounds);
-    const reach = Math.max(
-      0,
-      center.x - screenBounds.left - container.tolerance / camera.resolution,
-    );
-    return [0, -reach, reach].every((offset) =>
-      isInsideShape(
-        container.shape,
-        toMapPoint({ x: center.x + offset, y: center.y }, camera, viewport),
+    const { x, y } = getCenter(screenBounds);
+    const tolerance = container.tolerance / camera.resolution;
+    const reachX = Math.max(0, x - screenBounds.left - tolerance);
+    const reachY = Math.max(0, y - screenBounds.top - tolerance);
+    return [x, x - reachX, x + reachX].every((probeX) =>
+      [y - reachY, y + reachY].every((probeY) =>
+        isInsideShape(container.shape, toMapPoint({ x: probeX, y: probeY }, camera, viewport)),
       ),
     );
   }
