@@ -75,3 +75,19 @@ for (const [path, message] of [
     await expect(page.getByText(message)).toBeVisible();
   });
 }
+
+test("the browser's back and forward buttons retrace the screens", async ({ page, backend }) => {
+  const { id } = await backend.publishIncident({ state: 'NO' });
+  await page.goto('/settings');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.getByTestId('incident-row').click();
+  await expect(page).toHaveURL(`/incident/${id}`);
+
+  await page.goBack();
+  await expect(page.getByTestId('incident-row')).toBeInViewport();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.goForward();
+  await expect(page).toHaveURL('/state/NO');
+  await expect(page.getByTestId('incident-row')).toBeInViewport();
+});
