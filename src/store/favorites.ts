@@ -1,7 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { api, type Department, type DepartmentReference } from '@/services/api';
-import { departmentSchema, timestampSchema } from '@/services/api/responseSchemas';
+import {
+  createFilteredArraySchema,
+  departmentSchema,
+  timestampSchema,
+} from '@/services/api/responseSchemas';
 import { createPersistedReducer } from './persistence';
 import type { AppThunk, RootState } from './store';
 
@@ -17,13 +21,7 @@ const favoriteSchema = v.object({
 
 export type Favorite = v.InferOutput<typeof favoriteSchema>;
 
-// An unreadable entry is dropped without affecting the others.
-const favoritesStateSchema = v.object({
-  entries: v.pipe(
-    v.array(v.fallback(v.nullable(favoriteSchema), null)),
-    v.transform((entries) => entries.filter((entry) => entry !== null)),
-  ),
-});
+const favoritesStateSchema = v.object({ entries: createFilteredArraySchema(favoriteSchema) });
 
 type FavoritesState = v.InferOutput<typeof favoritesStateSchema>;
 

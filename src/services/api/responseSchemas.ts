@@ -23,24 +23,39 @@ const sourceStatusEntries = {
   lastOkAt: v.nullable(timestampSchema),
 };
 
+/** An array from which each item that fails `itemSchema` is dropped, without affecting others. */
+export function createFilteredArraySchema<Item>(
+  itemSchema: v.GenericSchema<Item>,
+): v.GenericSchema<Item[]> {
+  return v.pipe(
+    v.custom<Item[]>(Array.isArray),
+    v.filterItems((item) => v.is(itemSchema, item)),
+  );
+}
+
+// An installed app can be older than the server. Each fallback replaces a value that it does not
+// know with one that claims no exact time, location or type.
 export const incidentSchema = v.object({
   id: v.string(),
   stateCode: stateCodeSchema,
   districtId: nullableText,
   municipality: nullableText,
   locationText: nullableText,
-  type: v.picklist(['fire', 'technical', 'hazmat', 'rescue', 'other']),
+  type: v.fallback(v.picklist(['fire', 'technical', 'hazmat', 'rescue', 'other']), 'other'),
   typeCode: nullableText,
   typeText: nullableText,
   isDrill: v.boolean(),
   isDrillUncertain: v.boolean(),
   lat: v.nullable(v.number()),
   lon: v.nullable(v.number()),
-  locationPrecision: v.picklist(['exact', 'municipality', 'district', 'none']),
+  locationPrecision: v.fallback(
+    v.picklist(['exact', 'municipality', 'district', 'none']),
+    'municipality',
+  ),
   alarmAt: timestampSchema,
-  alarmTimePrecision: v.picklist(['exact', 'first_seen', 'date']),
+  alarmTimePrecision: v.fallback(v.picklist(['exact', 'first_seen', 'date']), 'date'),
   endedAt: v.nullable(timestampSchema),
-  endTimePrecision: v.nullable(v.picklist(['exact', 'last_seen'])),
+  endTimePrecision: v.nullable(v.fallback(v.picklist(['exact', 'last_seen']), 'last_seen')),
   status: v.picklist(['active', 'ended']),
   departmentIds: v.array(v.string()),
   departments: v.array(v.object({ id: v.string(), name: v.string() })),
@@ -63,7 +78,7 @@ export const stateIncidentsSchema = v.object({
 }) satisfies v.GenericSchema<StateIncidents>;
 
 export const stateListSchema = v.object({
-  states: v.array(
+  states: createFilteredArraySchema(
     v.object({
       code: stateCodeSchema,
       name: v.string(),
@@ -82,7 +97,7 @@ export const historySchema = v.object({
 }) satisfies v.GenericSchema<History>;
 
 export const departmentSearchResultSchema = v.object({
-  departments: v.array(departmentSchema),
+  departments: createFilteredArraySchema(departmentSchema),
   hasMore: v.boolean(),
 }) satisfies v.GenericSchema<DepartmentSearchResult>;
 
@@ -100,7 +115,7 @@ export const operatorConfigSchema = v.object({
       registerData: nullableText,
     }),
   ),
-  pushProviders: v.array(v.picklist(['fcm', 'apns'])),
+  pushProviders: createFilteredArraySchema(v.picklist(['fcm', 'apns'])),
 }) satisfies v.GenericSchema<OperatorConfig>;
 
 export const noContentSchema = v.null();
