@@ -9,6 +9,7 @@ import { LanguageProvider } from '@/components/LanguageProvider';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { PlatformAppearance } from '@/components/PlatformAppearance';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { useStorageFailureToast } from '@/hooks/useStorageFailureToast';
 import { api } from '@/services/api';
 import { ServicesContext, type Services } from '@/services/services';
 import { StoreProvider } from '@/store/StoreProvider';
@@ -24,6 +25,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Mounts once storage and fonts are read, so that the first frame has the stored theme. */
 function AppContent(): ReactNode {
   useEffect(() => SplashScreen.hide(), []);
+  useStorageFailureToast();
 
   // Saves the imprint, so that it is readable offline without having been opened before.
   const prefetchConfig = api.usePrefetch('getConfig');

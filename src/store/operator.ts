@@ -14,5 +14,6 @@ const storeLastConfig: Reducer<OperatorState> = (state = { config: null }, actio
 
 export const operatorReducer = createPersistedReducer(storeLastConfig, {
   key: 'operator',
+  isCache: true,
   schema: v.object({ config: v.nullable(operatorConfigSchema) }),
 });

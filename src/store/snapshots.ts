@@ -78,6 +78,7 @@ export const snapshotsReducer = combineReducers(
       stateCode,
       createPersistedReducer(createSnapshotReducer(stateCode), {
         key: `snapshot:${stateCode}`,
+        isCache: true,
         schema: snapshotStateSchema,
         transforms: [createTransform(limitSnapshotSize, null, { whitelist: ['snapshot'] })],
       }),

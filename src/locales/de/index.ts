@@ -10,6 +10,7 @@ import map from './map.json';
 import notifications from './notifications.json';
 import settings from './settings.json';
 import share from './share.json';
+import storage from './storage.json';
 import time from './time.json';
 
 export const de = {
@@ -25,5 +26,6 @@ export const de = {
   notifications,
   settings,
   share,
+  storage,
   time,
 };

@@ -11,6 +11,7 @@ import map from './map.json';
 import notifications from './notifications.json';
 import settings from './settings.json';
 import share from './share.json';
+import storage from './storage.json';
 import time from './time.json';
 
 export const en: typeof de = {
@@ -26,5 +27,6 @@ export const en: typeof de = {
   notifications,
   settings,
   share,
+  storage,
   time,
 };

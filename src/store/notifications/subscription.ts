@@ -3,8 +3,9 @@ import { shallowEqual } from 'react-redux';
 import { api, type Subscription } from '@/services/api';
 import { selectFavorites } from '../favorites';
 import type { AppThunk, RootState } from '../store';
-import { addSentToken, removeSentToken } from './sentTokens';
+import { hasUnloadedUserData } from '../userDataStorage';
 import { endSync, startSync } from './pushStatus';
+import { addSentToken, removeSentToken } from './sentTokens';
 
 const { putSubscription, deleteSubscription } = api.endpoints;
 
@@ -55,6 +56,8 @@ export function syncSubscription(): AppThunk<Promise<void>> {
     if (getState().pushStatus.isSyncing) return;
     const subscription = selectExpectedSubscription(getState());
     if (!subscription && getState().sentTokens.pushTokens.length === 0) return;
+    // Favorites or settings that failed to load are no opt-out.
+    if (!subscription && hasUnloadedUserData()) return;
 
     dispatch(startSync());
     try {
