@@ -20,5 +20,12 @@ async function emitEvent(subscribe, event) {
 }
 
 export const changeAppState = (appState) => emitEvent(AppState.addEventListener, appState);
-export const reconnectNetwork = () => emitEvent(addNetworkStateListener, { isConnected: true });
+export const emitNetworkState = (networkState) => emitEvent(addNetworkStateListener, networkState);
 export const receiveLink = (url) => emitEvent(Linking.addEventListener, { url });
+
+export const WIFI_STATE = { type: 'WIFI', isConnected: true, isInternetReachable: true };
+
+export async function reconnectNetwork() {
+  await emitNetworkState({ type: 'NONE', isConnected: false, isInternetReachable: false });
+  await emitNetworkState(WIFI_STATE);
+}

@@ -1,4 +1,5 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { waitWithTimeout } from '@/utils/waitWithTimeout';
 import type { Services } from '../services';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -36,21 +37,20 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   const { apiUrl, fetch } = extra as Services;
   const query = params ? `?${new URLSearchParams(params)}` : '';
   const abortController = new AbortController();
-  const timeout = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  const requestInit: RequestInit = {
+    method,
+    signal: abortController.signal,
+    ...(body !== undefined && {
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+    }),
+  };
   try {
-    const response = await fetch(`${apiUrl}${url}${query}`, {
-      method,
-      signal: abortController.signal,
-      ...(body !== undefined && {
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(body),
-      }),
-    });
-    return await readResponse(response);
+    const result = fetch(`${apiUrl}${url}${query}`, requestInit).then(readResponse);
+    return await waitWithTimeout(result, REQUEST_TIMEOUT_MS);
   } catch {
+    abortController.abort();
     return { error: NO_RESPONSE_ERROR };
-  } finally {
-    clearTimeout(timeout);
   }
 };
 

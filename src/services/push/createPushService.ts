@@ -8,6 +8,7 @@ import {
   type DevicePushToken,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { waitWithTimeout } from '@/utils/waitWithTimeout';
 import type { PushProvider } from '../api';
 import { observeNotificationTaps } from './notificationTaps';
 import { getPermission, requestPermission } from './permission';
@@ -39,18 +40,6 @@ function formatToken({ data }: DevicePushToken): string {
   return `${PROVIDER}:${data}`;
 }
 
-function runWithTimeout<Result>(operation: () => Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timeout = setTimeout(
-      () => reject(new Error(`The push token operation exceeded ${TOKEN_TIMEOUT_MS} ms`)),
-      TOKEN_TIMEOUT_MS,
-    );
-    void operation()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeout));
-  });
-}
-
 /** Call it before the first render, so that the tap that launched the app is not missed. */
 export function createPushService(): PushService {
   const availability = getAvailability();
@@ -69,9 +58,10 @@ export function createPushService(): PushService {
     register: () =>
       enqueueOperation(async () => {
         if ((await requestPermission()) !== 'granted') return null;
-        return formatToken(await runWithTimeout(getDevicePushTokenAsync));
+        return formatToken(await waitWithTimeout(getDevicePushTokenAsync(), TOKEN_TIMEOUT_MS));
       }),
-    unregister: () => enqueueOperation(() => runWithTimeout(unregisterForNotificationsAsync)),
+    unregister: () =>
+      enqueueOperation(() => waitWithTimeout(unregisterForNotificationsAsync(), TOKEN_TIMEOUT_MS)),
     onTokenChange: (listener) => {
       // In Expo Go on Android, adding the listener throws.
       if (availability.provider === null) return () => undefined;

@@ -137,7 +137,7 @@ test('a token request that never settles rejects after 15 seconds', async () => 
     .catch((error) => error.message);
   await jest.advanceTimersByTimeAsync(15_000);
 
-  expect(await result).toBe('The push token operation exceeded 15000 ms');
+  expect(await result).toBe('The operation exceeded 15000 ms');
 });
 
 test('register waits for a running unregister', async () => {
