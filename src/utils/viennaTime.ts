@@ -23,7 +23,8 @@ function getViennaOffsetMs(epochMs: number): number {
   let offsetMs = offsetMsByUtcHour.get(utcHour);
   if (offsetMs === undefined) {
     const hourPart = viennaFormat.formatToParts(epochMs).find(({ type }) => type === 'hour');
-    offsetMs = ((Number(hourPart?.value) - (utcHour % 24) + 24) % 24) * HOUR_MS;
+    // Modulo 12, because iOS can apply the device's 12-hour setting to a 24-hour format.
+    offsetMs = ((Number(hourPart?.value) - (utcHour % 12) + 12) % 12) * HOUR_MS;
     offsetMsByUtcHour.set(utcHour, offsetMs);
   }
   return offsetMs;

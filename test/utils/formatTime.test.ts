@@ -26,6 +26,14 @@ test.each([
   expect(toViennaTime(instant)).toEqual({ date, time });
 });
 
+test("the device's 12-hour setting does not change the time in Vienna", () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+    .mockReturnValueOnce([{ type: 'hour', value: '3' }]);
+
+  expect(toViennaTime('2026-02-03T14:10:00Z')).toEqual({ date: '2026-02-03', time: '15:10' });
+});
+
 test('adding days crosses a month and the end of daylight saving time', () => {
   expect(addDays('2026-11-02', -9)).toBe('2026-10-24');
 });
