@@ -1,13 +1,8 @@
 import { shallowEqual } from 'react-redux';
-import {
-  api,
-  isNotFoundError,
-  POLLING_OPTIONS,
-  type Department,
-  type Incident,
-} from '@/services/api';
+import { api, isNotFoundError, type Department, type Incident } from '@/services/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLoadedDepartment } from '@/store/loadedDepartments';
+import { useVisiblePolling } from './useVisiblePolling';
 
 export interface DepartmentResult {
   /** Available at once for a favorite, a search result or a department of a saved incident. */
@@ -21,9 +16,11 @@ export interface DepartmentResult {
 
 export function useDepartment(departmentId: string): DepartmentResult {
   const dispatch = useAppDispatch();
+  const queryArg = { id: departmentId };
+  const pollingOptions = useVisiblePolling(api.endpoints.getDepartmentIncidents, queryArg);
   const { currentData, error, refetch } = api.useGetDepartmentIncidentsQuery(
-    { id: departmentId },
-    POLLING_OPTIONS,
+    queryArg,
+    pollingOptions,
   );
   const department = useAppSelector(
     (state) => currentData?.department ?? selectLoadedDepartment(state, departmentId),

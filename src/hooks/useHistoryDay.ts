@@ -1,6 +1,7 @@
-import { api, POLLING_OPTIONS, type History, type StateCode } from '@/services/api';
+import { api, type History, type StateCode } from '@/services/api';
 import { combineFeedStatus, type FeedStatus } from '@/utils/feedStatus';
-import { useStateFeed } from './useStateFeed';
+import { useVisibleStateFeed } from './useStateFeed';
+import { useVisiblePolling } from './useVisiblePolling';
 
 export interface HistoryDay {
   stateCode: StateCode;
@@ -14,11 +15,10 @@ export interface HistoryDay {
 }
 
 export function useHistoryDay(stateCode: StateCode, date: string): HistoryDay {
-  const feed = useStateFeed(stateCode);
-  const { currentData, error, refetch } = api.useGetHistoryQuery(
-    { state: stateCode, date },
-    POLLING_OPTIONS,
-  );
+  const feed = useVisibleStateFeed(stateCode);
+  const queryArg = { state: stateCode, date };
+  const pollingOptions = useVisiblePolling(api.endpoints.getHistory, queryArg);
+  const { currentData, error, refetch } = api.useGetHistoryQuery(queryArg, pollingOptions);
   const hasRequestFailed = error !== undefined;
   return {
     stateCode,

@@ -1,6 +1,7 @@
-import { api, isNotFoundError, POLLING_OPTIONS, type Incident } from '@/services/api';
+import { api, isNotFoundError, type Incident } from '@/services/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLoadedIncident } from '@/store/loadedIncidents';
+import { useVisiblePolling } from './useVisiblePolling';
 
 export interface IncidentResult {
   /** Available at once if any loaded list contains it. */
@@ -12,7 +13,9 @@ export interface IncidentResult {
 
 export function useIncident(incidentId: string): IncidentResult {
   const dispatch = useAppDispatch();
-  const { error, refetch } = api.useGetIncidentQuery({ id: incidentId }, POLLING_OPTIONS);
+  const queryArg = { id: incidentId };
+  const pollingOptions = useVisiblePolling(api.endpoints.getIncident, queryArg);
+  const { error, refetch } = api.useGetIncidentQuery(queryArg, pollingOptions);
   const incident = useAppSelector((state) => selectLoadedIncident(state, incidentId));
   const isNotFound = isNotFoundError(error);
 

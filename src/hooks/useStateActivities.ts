@@ -15,10 +15,9 @@ export function useStateActivities(): (stateCode: StateCode) => StateActivity {
   const fetchedAt = new Date(fulfilledTimeStamp).toISOString();
   return (stateCode) => {
     const state = data?.states.find(({ code }) => code === stateCode);
-    const incidentCount = state?.activeIncidentCount ?? 0;
-    const snapshot = state
-      ? { ...state, stateCode, fetchedAt, incidents: [], reportedIncidentCount: incidentCount }
-      : null;
-    return { status: getFeedStatus(snapshot, error !== undefined, nowMs), incidentCount };
+    return {
+      status: getFeedStatus(state ? { ...state, fetchedAt } : null, error !== undefined, nowMs),
+      incidentCount: state?.activeIncidentCount ?? 0,
+    };
   };
 }

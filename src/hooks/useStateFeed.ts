@@ -1,7 +1,9 @@
+import type { SubscriptionOptions } from '@reduxjs/toolkit/query/react';
 import { api, POLLING_OPTIONS, type Incident, type StateCode } from '@/services/api';
 import { useAppSelector } from '@/store/hooks';
 import { getFeedStatus, type FeedStatus } from '@/utils/feedStatus';
 import { useClock } from './useClock';
+import { useVisiblePolling } from './useVisiblePolling';
 
 const NO_INCIDENTS: Incident[] = [];
 
@@ -18,12 +20,15 @@ export interface StateFeed {
 }
 
 /** A state's active incidents from its snapshot, which this hook keeps up to date. */
-export function useStateFeed(stateCode: StateCode): StateFeed {
+export function useStateFeed(
+  stateCode: StateCode,
+  pollingOptions: SubscriptionOptions = POLLING_OPTIONS,
+): StateFeed {
   const snapshot = useAppSelector((state) => state.snapshots[stateCode].snapshot);
   const { hasRequestFailed, refetch } = api.useGetStateIncidentsQuery(
     { code: stateCode },
     {
-      ...POLLING_OPTIONS,
+      ...pollingOptions,
       // Unlike `isError`, `error` persists while the next attempt is running.
       selectFromResult: ({ error }) => ({ hasRequestFailed: error !== undefined }),
     },
@@ -37,4 +42,10 @@ export function useStateFeed(stateCode: StateCode): StateFeed {
     lastOkAt: snapshot?.lastOkAt ?? null,
     refresh: refetch,
   };
+}
+
+/** Like `useStateFeed`, but requests nothing while the calling screen is hidden. */
+export function useVisibleStateFeed(stateCode: StateCode): StateFeed {
+  const pollingOptions = useVisiblePolling(api.endpoints.getStateIncidents, { code: stateCode });
+  return useStateFeed(stateCode, pollingOptions);
 }

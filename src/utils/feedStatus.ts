@@ -23,7 +23,7 @@ export function isOutdated(fetchedAtMs: number, nowMs: number): boolean {
 }
 
 export function getFeedStatus(
-  snapshot: Snapshot | null,
+  snapshot: Pick<Snapshot, 'sourceConfigured' | 'sourceOk' | 'fetchedAt'> | null,
   hasRequestFailed: boolean,
   nowMs: number,
 ): FeedStatus {
