@@ -2,7 +2,6 @@ import { api } from '@/services/api';
 import { selectFavorites } from '@/store/favorites';
 import { useAppDispatch } from '@/store/hooks';
 import type { AppThunk } from '@/store/store';
-import { useManualRefresh, type ManualRefresh } from './useManualRefresh';
 
 function refetchFavoriteStates(): AppThunk<Promise<unknown>> {
   return (dispatch, getState) => {
@@ -16,8 +15,8 @@ function refetchFavoriteStates(): AppThunk<Promise<unknown>> {
   };
 }
 
-/** Refreshes the feed of every state that has a favorite. */
-export function useFavoritesRefresh(): ManualRefresh {
+/** The returned function refreshes the feed of every state that has a favorite. */
+export function useFavoritesRefresh(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
-  return useManualRefresh(() => dispatch(refetchFavoriteStates()));
+  return () => dispatch(refetchFavoriteStates());
 }

@@ -7,16 +7,13 @@ import type { RootScreenProps } from '@/components/navigation/routes';
 import { Screen } from '@/components/navigation/Screen';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
-import { RefreshButton } from '@/components/ui/RefreshButton';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { ShareButton } from '@/components/ui/ShareButton';
 import { useDepartment } from '@/hooks/useDepartment';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
 
 export function DepartmentScreen({ route }: RootScreenProps<'Department'>): ReactNode {
   const { t } = useTranslation();
   const result = useDepartment(route.params.departmentId);
-  const manualRefresh = useManualRefresh(result.refresh);
   const { department } = result;
 
   function renderPlaceholder(): ReactNode {
@@ -31,21 +28,23 @@ export function DepartmentScreen({ route }: RootScreenProps<'Department'>): Reac
     return result.hasRequestFailed ? <LoadError onRetry={result.refresh} /> : <ListSkeleton />;
   }
 
-  const actions = department && (
-    <>
-      <RefreshButton {...manualRefresh} />
-      <ShareButton
-        summary={t('departments.shareSummary', {
-          name: department.name,
-          state: t(`common.states.${department.stateCode}`),
-        })}
-        path={`/department/${encodeURIComponent(department.id)}`}
-      />
-    </>
+  const shareButton = department && (
+    <ShareButton
+      summary={t('departments.shareSummary', {
+        name: department.name,
+        state: t(`common.states.${department.stateCode}`),
+      })}
+      path={`/department/${encodeURIComponent(department.id)}`}
+    />
   );
 
   return (
-    <Screen title={t('departments.pageTitle')} pageTitle={department?.name} actions={actions}>
+    <Screen
+      title={t('departments.pageTitle')}
+      pageTitle={department?.name}
+      actions={shareButton}
+      onRefresh={department && result.refresh}
+    >
       {department ? (
         <DepartmentDetail key={department.id} department={department} result={result} />
       ) : (

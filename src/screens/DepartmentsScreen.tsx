@@ -1,14 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FavoritesSection } from '@/components/department/FavoritesSection';
 import { SearchResults } from '@/components/department/SearchResults';
 import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { Screen } from '@/components/navigation/Screen';
 import { SyncFailureNotice } from '@/components/notifications/SyncFailureNotice';
 import { AppText } from '@/components/ui/AppText';
-import { RefreshButton } from '@/components/ui/RefreshButton';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SearchField } from '@/components/ui/SearchField';
 import { MIN_QUERY_LENGTH } from '@/hooks/useDepartmentSearch';
 import { useFavoritesRefresh } from '@/hooks/useFavoritesRefresh';
@@ -21,7 +21,7 @@ export function DepartmentsScreen(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
   const hasFavorites = useAppSelector((state) => selectFavorites(state).length > 0);
-  const { isRefreshing, startRefresh } = useFavoritesRefresh();
+  const refreshFavorites = useFavoritesRefresh();
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const isSearching = query !== '';
@@ -34,9 +34,7 @@ export function DepartmentsScreen(): ReactNode {
   return (
     <Screen
       title={t('common.tabs.Departments')}
-      actions={
-        hasFavorites && <RefreshButton isRefreshing={isRefreshing} startRefresh={startRefresh} />
-      }
+      onRefresh={hasFavorites ? refreshFavorites : undefined}
     >
       <View style={styles.searchField}>
         <SearchField
@@ -47,7 +45,7 @@ export function DepartmentsScreen(): ReactNode {
       </View>
       <ScrollView
         ref={scrollViewRef}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />}
+        refreshControl={<PullToRefresh onRefresh={refreshFavorites} />}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         // The browser treats every scroll event as a drag, including those caused by typing.

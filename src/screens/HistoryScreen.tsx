@@ -10,13 +10,11 @@ import type { TabParamList } from '@/components/navigation/routes';
 import { Screen } from '@/components/navigation/Screen';
 import { StateChips } from '@/components/state/StateChips';
 import { Columns } from '@/components/ui/Columns';
-import { RefreshButton } from '@/components/ui/RefreshButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { STATE_CODES } from '@/constants/states';
 import { useToday } from '@/hooks/useClock';
 import { useHistoryDay } from '@/hooks/useHistoryDay';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useAppSelector } from '@/store/hooks';
 import { SPACING } from '@/theme';
 import { isHistoryDate } from '@/utils/historyDays';
@@ -34,7 +32,6 @@ export function HistoryScreen({
     STATE_CODES.find((code) => code === String(params?.state).toUpperCase()) ?? lastStateCode;
   const date = isHistoryDate(params?.date, today) ? params.date : today;
   const day = useHistoryDay(stateCode, date);
-  const manualRefresh = useManualRefresh(day.refresh);
 
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -71,7 +68,7 @@ export function HistoryScreen({
   );
 
   return (
-    <Screen title={t('common.tabs.History')} actions={<RefreshButton {...manualRefresh} />}>
+    <Screen title={t('common.tabs.History')} onRefresh={day.refresh}>
       <HistoryList day={day} incidents={incidents} today={today} header={header} />
     </Screen>
   );

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { IncidentDetail } from '@/components/incident/detail/IncidentDetail';
 import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { NotFoundMessage } from '@/components/navigation/NotFoundMessage';
@@ -8,18 +7,16 @@ import type { RootScreenProps } from '@/components/navigation/routes';
 import { Screen } from '@/components/navigation/Screen';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
-import { RefreshButton } from '@/components/ui/RefreshButton';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { ShareButton } from '@/components/ui/ShareButton';
 import { useIncident } from '@/hooks/useIncident';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { formatIncidentSummary } from '@/utils/incidentLabels';
 
 export function IncidentScreen({ route }: RootScreenProps<'Incident'>): ReactNode {
   const { t } = useTranslation();
   const { incidentId } = route.params;
   const { incident, isNotFound, hasRequestFailed, refresh } = useIncident(incidentId);
-  const manualRefresh = useManualRefresh(refresh);
   const summary = incident && formatIncidentSummary(t, incident);
 
   function renderContent(): ReactNode {
@@ -34,23 +31,11 @@ export function IncidentScreen({ route }: RootScreenProps<'Incident'>): ReactNod
       title={t('detail.title')}
       pageTitle={summary}
       actions={
-        summary !== undefined && (
-          <>
-            <RefreshButton {...manualRefresh} />
-            <ShareButton summary={summary} path={`/incident/${incidentId}`} />
-          </>
-        )
+        summary !== undefined && <ShareButton summary={summary} path={`/incident/${incidentId}`} />
       }
+      onRefresh={incident && refresh}
     >
-      <ScrollPage
-        key={incidentId}
-        refreshControl={
-          <RefreshControl
-            refreshing={manualRefresh.isRefreshing}
-            onRefresh={manualRefresh.startRefresh}
-          />
-        }
-      >
+      <ScrollPage key={incidentId} refreshControl={<PullToRefresh onRefresh={refresh} />}>
         <LinkIntroduction />
         {renderContent()}
       </ScrollPage>

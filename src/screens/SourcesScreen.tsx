@@ -5,16 +5,14 @@ import { TextSection } from '@/components/about/TextSection';
 import { Screen } from '@/components/navigation/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { PageColumns } from '@/components/ui/PageColumns';
-import { RefreshButton } from '@/components/ui/RefreshButton';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { STATE_CODES } from '@/constants/states';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useSourceStatuses } from '@/hooks/useSourceStatuses';
 
 export function SourcesScreen(): ReactNode {
   const { t } = useTranslation();
   const { states, isChecking, refresh } = useSourceStatuses();
-  const manualRefresh = useManualRefresh(refresh);
   const sections = t('about.sources.sections', { returnObjects: true });
   const cards = STATE_CODES.map((stateCode) => (
     <SourceCard
@@ -26,8 +24,8 @@ export function SourcesScreen(): ReactNode {
   ));
   const firstColumnLength = Math.ceil(cards.length / 2);
   return (
-    <Screen title={t('about.sources.title')} actions={<RefreshButton {...manualRefresh} />}>
-      <ScrollPage>
+    <Screen title={t('about.sources.title')} onRefresh={refresh}>
+      <ScrollPage refreshControl={<PullToRefresh onRefresh={refresh} />}>
         <AppText>{t('about.sources.introduction')}</AppText>
         <PageColumns>
           <>{cards.slice(0, firstColumnLength)}</>

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FeedBanner } from '@/components/feed/FeedBanner';
 import { IncidentRow } from '@/components/incident/IncidentRow';
 import { ListGroupHeader } from '@/components/ui/ListGroupHeader';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { useToday } from '@/hooks/useClock';
 import type { DepartmentResult } from '@/hooks/useDepartment';
 import { useDepartmentFeed } from '@/hooks/useDepartmentFeed';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useOpenIncident } from '@/hooks/useOpenIncident';
 import type { Department } from '@/services/api';
 import { SPACING } from '@/theme';
@@ -32,7 +32,6 @@ export function DepartmentIncidentList({
   const insets = useSafeAreaInsets();
   const today = useToday();
   const openIncident = useOpenIncident();
-  const { isRefreshing, startRefresh } = useManualRefresh(result.refresh);
   const feed = useDepartmentFeed(department);
   const status = combineFeedStatus(feed.status, result.hasRequestFailed);
   const activeTag = status === 'current' ? 'current' : 'stale';
@@ -59,8 +58,7 @@ export function DepartmentIncidentList({
         </>
       }
       ListFooterComponent={<IncidentListFooter result={result} feed={feed} />}
-      refreshing={isRefreshing}
-      onRefresh={startRefresh}
+      refreshControl={<PullToRefresh onRefresh={result.refresh} />}
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
     />
   );

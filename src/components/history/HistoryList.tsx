@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { IncidentRow } from '@/components/incident/IncidentRow';
 import { ListGroupHeader } from '@/components/ui/ListGroupHeader';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import type { HistoryDay } from '@/hooks/useHistoryDay';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useOpenIncident } from '@/hooks/useOpenIncident';
 import type { Incident } from '@/services/api';
 import { CENTERED_CONTENT } from '@/theme';
@@ -21,7 +21,6 @@ interface HistoryListProps {
 export function HistoryList({ day, incidents, today, header }: HistoryListProps): ReactNode {
   const { t } = useTranslation();
   const openIncident = useOpenIncident();
-  const { isRefreshing, startRefresh } = useManualRefresh(day.refresh);
   const hourGroups = useMemo(() => groupIncidentsByHour(incidents), [incidents]);
   const activeTag = day.feedStatus === 'current' ? 'current' : 'stale';
   return (
@@ -39,8 +38,7 @@ export function HistoryList({ day, incidents, today, header }: HistoryListProps)
       ListHeaderComponent={header}
       ListEmptyComponent={<HistoryPlaceholder day={day} />}
       initialNumToRender={20}
-      refreshing={isRefreshing}
-      onRefresh={startRefresh}
+      refreshControl={<PullToRefresh onRefresh={day.refresh} />}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CENTERED_CONTENT}

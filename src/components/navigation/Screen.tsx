@@ -8,6 +8,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { RefreshButton } from '@/components/ui/RefreshButton';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { CENTERED_CONTENT, SPACING } from '@/theme';
 
@@ -17,10 +19,23 @@ interface ScreenProps extends PropsWithChildren {
   pageTitle?: string;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
+  /** Adds a refresh button before `actions`. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+function HeaderRefreshButton({ onRefresh }: Required<Pick<ScreenProps, 'onRefresh'>>): ReactNode {
+  const manualRefresh = useManualRefresh(onRefresh);
+  return <RefreshButton {...manualRefresh} />;
 }
 
 /** The frame of a screen: safe area and header, with a back button outside the tabs. */
-export function Screen({ title, pageTitle = title, actions, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  pageTitle = title,
+  actions,
+  onRefresh,
+  children,
+}: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -50,6 +65,7 @@ export function Screen({ title, pageTitle = title, actions, children }: ScreenPr
         >
           {title}
         </AppText>
+        {onRefresh && <HeaderRefreshButton onRefresh={onRefresh} />}
         {actions}
       </View>
       {children}
