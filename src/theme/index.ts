@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './lineBreaks';
 export * from './metrics';
 export * from './themedStyles';
 export * from './themes';

@@ -15,9 +15,7 @@ export function AboutHeader(): ReactNode {
       <View style={[styles.group, !hasLargeText && styles.row]}>
         <BrandMark size={68} />
         <View style={styles.name}>
-          <AppText variant="display" maxFontSizeMultiplier={1.3}>
-            {t('common.appName')}
-          </AppText>
+          <AppText variant="display">{t('common.appName')}</AppText>
           <AppText variant="small" color="secondaryText">
             {t('about.banner.label')}
           </AppText>

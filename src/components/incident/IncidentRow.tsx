@@ -55,9 +55,7 @@ export const IncidentRow = memo(function IncidentRow({
       onPress={() => onPress(incident.id)}
     >
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={3}>
-          {title}
-        </AppText>
+        <AppText variant="heading">{title}</AppText>
         <View style={styles.details}>
           <AppText variant="small" style={styles.detail}>
             {alarmTime}

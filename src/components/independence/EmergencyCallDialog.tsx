@@ -49,7 +49,7 @@ export function EmergencyCallDialog({
         <View style={styles.dialog} onAccessibilityEscape={onClose}>
           {/* Only the text scrolls, so that the call button is visible at any font size. */}
           <ScrollView bounces={false} style={styles.scrollView} contentContainerStyle={styles.text}>
-            <AppText role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.3}>
+            <AppText role="heading" aria-level={2} variant="title">
               {title}
             </AppText>
             <AppText color="secondaryText">{t(`independence.call.messages.${number}`)}</AppText>
