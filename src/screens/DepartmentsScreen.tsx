@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FavoritesSection } from '@/components/department/FavoritesSection';
 import { SearchResults } from '@/components/department/SearchResults';
 import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
@@ -9,7 +9,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { SyncFailureNotice } from '@/components/notifications/SyncFailureNotice';
 import { AppText } from '@/components/ui/AppText';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
-import { SearchField } from '@/components/ui/SearchField';
+import { SEARCH_SCROLL_PROPS, SearchField } from '@/components/ui/SearchField';
 import { MIN_QUERY_LENGTH } from '@/hooks/useDepartmentSearch';
 import { useFavoritesRefresh } from '@/hooks/useFavoritesRefresh';
 import { selectFavorites } from '@/store/favorites';
@@ -46,10 +46,7 @@ export function DepartmentsScreen(): ReactNode {
       <ScrollView
         ref={scrollViewRef}
         refreshControl={<PullToRefresh onRefresh={refreshFavorites} />}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        // The browser treats every scroll event as a drag, including those caused by typing.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        {...SEARCH_SCROLL_PROPS}
         contentContainerStyle={styles.content}
       >
         {!isSearching && <LinkIntroduction style={styles.notice} />}
@@ -67,8 +64,8 @@ export function DepartmentsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  searchField: { ...CENTERED_CONTENT, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  searchField: { ...CENTERED_CONTENT, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   content: { ...CENTERED_CONTENT, paddingBottom: SPACING.xxl },
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   hint: { padding: SPACING.xl, textAlign: 'center' },
 });

@@ -62,7 +62,7 @@ export function HistoryScreen({
             placeholder={t('history.searchPlaceholder')}
           />
         </Columns>
-        <HistorySummary day={day} matchCount={incidents.length} />
+        <HistorySummary day={day} matches={incidents} />
       </View>
     </>
   );
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.xs,
   },
 });

@@ -1,6 +1,6 @@
 const SOFT_HYPHEN = '\u00ad';
 const ZERO_WIDTH_SPACE = '\u200b';
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 /** The text column beside a badge in a window of 320 px. */
 const MIN_COLUMN_WIDTH = 214;

@@ -57,6 +57,16 @@ test('an hour group shows its count', async () => {
   expect(screen.getByRole('heading', { name: '14:00–14:59, 2 incidents' })).toBeOnTheScreen();
 });
 
+test('the day is counted by type', async () => {
+  api.addIncident({ type: 'technical' });
+  api.addIncident({ type: 'technical' });
+  api.addIncident({ type: 'fire' });
+
+  await openHistory();
+
+  expect(screen.getByRole('img', { name: 'Technical, 2 incidents' })).toBeOnTheScreen();
+});
+
 test('the previous day lists its own incidents', async () => {
   api.addIncident();
   api.addIncident({ ...YESTERDAY, typeText: 'Kaminbrand' });
@@ -123,6 +133,15 @@ test('a state without a source says so', async () => {
   await openHistory('?state=v');
 
   expect(screen.getByText(/^No data source is connected for Vorarlberg\./)).toBeOnTheScreen();
+});
+
+test('a state without a source links to the data sources', async () => {
+  api.disconnectSource('V');
+  await openHistory('?state=v');
+
+  await pressButton('See the data sources');
+
+  expect(screen.getByRole('heading', { name: 'Data sources' })).toBeOnTheScreen();
 });
 
 test('a day before recording began says so', async () => {

@@ -53,7 +53,7 @@ export function DepartmentIncidentList({
           )}
           <ListGroupHeader
             title={t('departments.recentIncidents')}
-            detail={count ? t('incident.count', { count }) : ''}
+            detail={count ? t('incident.count', { count }) : undefined}
           />
         </>
       }
@@ -65,5 +65,5 @@ export function DepartmentIncidentList({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

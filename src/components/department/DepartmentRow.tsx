@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { RowDivider } from '@/components/ui/RowDivider';
 import type { TagProps } from '@/components/ui/Tag';
 import { TagList } from '@/components/ui/TagList';
 import type { Department } from '@/services/api';
-import { createThemedStyles, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import { formatDepartmentLocation } from './departmentLabels';
 import { DepartmentLink } from './DepartmentLink';
 import { FavoriteButton } from './FavoriteButton';
@@ -20,7 +21,6 @@ export const DepartmentRow = memo(function DepartmentRow({
   tags = [],
 }: DepartmentRowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <View style={styles.row}>
       <DepartmentLink testID="department-row" departmentId={department.id} style={styles.link}>
@@ -31,18 +31,17 @@ export const DepartmentRow = memo(function DepartmentRow({
         <TagList tags={tags} />
       </DepartmentLink>
       <FavoriteButton department={department} />
+      <RowDivider />
     </View>
   );
 });
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
+    paddingRight: SPACING.xs,
   },
   link: {
     flex: 1,
@@ -51,4 +50,4 @@ const useStyles = createThemedStyles((palette) => ({
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-}));
+});

@@ -44,8 +44,7 @@ const useStyles = createThemedStyles((palette) => ({
   summary: {
     gap: SPACING.xl,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xl,
+    paddingVertical: SPACING.sm,
   },
   header: { flexDirection: 'row', gap: SPACING.lg },
   badge: {

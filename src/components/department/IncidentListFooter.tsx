@@ -1,9 +1,9 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NotConnectedMessage } from '@/components/feed/NotConnectedMessage';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -37,8 +37,7 @@ export function IncidentListFooter({ result, feed }: IncidentListFooterProps): R
     );
   }
   if (feed.status === 'notConnected') {
-    const state = t(`common.statesAsObject.${feed.stateCode}`);
-    return <EmptyState icon={Unplug} message={t('feed.notConnected', { state })} />;
+    return <NotConnectedMessage stateCode={feed.stateCode} />;
   }
   const hasNeverHadData = feed.status === 'sourceDown' && feed.lastOkAt === null;
   const message = t(hasNeverHadData ? 'feed.noCurrentData' : 'departments.noIncidents');

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useToday } from '@/hooks/useClock';
 import { useStateFeed } from '@/hooks/useStateFeed';
 import type { StateCode } from '@/services/api';
-import { createThemedStyles, SPACING } from '@/theme';
+import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { formatTimestamp } from '@/utils/formatTime';
 
 /** Without current data, a favorite that has no activity tag must not look as if it had none. */
@@ -26,8 +26,8 @@ export function StaleStateNote({ stateCode }: { stateCode: StateCode }): ReactNo
 
   return (
     <View style={styles.note}>
-      <Icon icon={TriangleAlert} size={14} color="warning" />
-      <AppText variant="caption" color="warning" style={styles.text}>
+      <Icon icon={TriangleAlert} size={16} color="warning" />
+      <AppText variant="captionBold" color="warning" style={styles.text}>
         {formatNote(t(`common.states.${stateCode}`))}
       </AppText>
     </View>
@@ -39,8 +39,11 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
+    marginTop: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
     backgroundColor: palette.warningContainer,
   },
   text: { flex: 1 },

@@ -1,10 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { useAppTheme } from '@/theme';
+import { DateButton } from './DateButton';
 
 const MONDAY = 1;
 
@@ -46,10 +45,8 @@ export function DatePicker({
 
   if (Platform.OS === 'android') {
     return (
-      <Button
-        icon={Calendar}
+      <DateButton
         label={label}
-        aria-label={t('history.chooseDay', { date: label })}
         onPress={() => DateTimePickerAndroid.open({ ...pickerProps, firstDayOfWeek: MONDAY })}
       />
     );

@@ -1,8 +1,6 @@
-import Calendar from 'lucide-react-native/icons/calendar';
 import { useRef, type CSSProperties, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { DateButton } from './DateButton';
 import type { DatePickerProps } from './DatePicker';
 
 // Safari on iOS opens its picker only for a direct tap, so the invisible input covers the button.
@@ -24,7 +22,6 @@ export function DatePicker({
   label,
   onChange,
 }: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
   const inputRef = useRef<HTMLInputElement>(null);
 
   function showPicker(): void {
@@ -33,12 +30,7 @@ export function DatePicker({
 
   return (
     <View>
-      <Button
-        icon={Calendar}
-        label={label}
-        aria-label={t('history.chooseDay', { date: label })}
-        onPress={showPicker}
-      />
+      <DateButton label={label} onPress={showPicker} />
       <input
         ref={inputRef}
         type="date"

@@ -3,16 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/theme';
+import { createThemedStyles, NO_BREAK_SPACE, RADIUS, SPACING } from '@/theme';
 import { formatDate } from '@/utils/formatTime';
 import { getEarliestHistoryDate } from '@/utils/historyDays';
 import { addDays } from '@/utils/viennaTime';
 import { DatePicker } from './DatePicker';
 
 function formatDayLabel(t: TFunction, date: string, today: string): string {
-  const shortDate = formatDate(t, date, 'short');
+  const shortDate = formatDate(t, date, 'short').replace(' ', NO_BREAK_SPACE);
   if (date === today) return t('history.today', { date: shortDate });
   if (date === addDays(today, -1)) return t('history.yesterday', { date: shortDate });
   return formatDate(t, date, 'weekday');
@@ -26,11 +26,13 @@ interface DaySelectorProps {
 
 export function DaySelector({ date, today, onChange }: DaySelectorProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const earliestDate = getEarliestHistoryDate(today);
   return (
     <View style={styles.row}>
       <IconButton
         icon={ChevronLeft}
+        color="accent"
         label={t('history.previousDay')}
         disabled={date === earliestDate}
         onPress={() => onChange(addDays(date, -1))}
@@ -46,6 +48,7 @@ export function DaySelector({ date, today, onChange }: DaySelectorProps): ReactN
       </View>
       <IconButton
         icon={ChevronRight}
+        color="accent"
         label={t('history.nextDay')}
         disabled={date === today}
         onPress={() => onChange(addDays(date, 1))}
@@ -54,7 +57,14 @@ export function DaySelector({ date, today, onChange }: DaySelectorProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+const useStyles = createThemedStyles((palette) => ({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.accentContainer,
+  },
   picker: { flex: 1 },
-});
+}));

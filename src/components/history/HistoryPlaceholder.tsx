@@ -1,8 +1,8 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotConnectedMessage } from '@/components/feed/NotConnectedMessage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
@@ -24,8 +24,7 @@ export function HistoryPlaceholder({ day }: { day: HistoryDay }): ReactNode {
 
   const hasIncidents = day.history.incidents.length > 0;
   if (!hasIncidents && day.feedStatus === 'notConnected') {
-    const state = t(`common.statesAsObject.${day.stateCode}`);
-    return <EmptyState icon={Unplug} message={t('feed.notConnected', { state })} />;
+    return <NotConnectedMessage stateCode={day.stateCode} />;
   }
   if (!hasIncidents && !wasDayRecorded(day))
     return <EmptyState icon={CalendarOff} message={t('history.notRecorded')} />;

@@ -1,21 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FeedBanner } from '@/components/feed/FeedBanner';
 import { AppText } from '@/components/ui/AppText';
 import type { HistoryDay } from '@/hooks/useHistoryDay';
+import type { Incident } from '@/services/api';
+import { SPACING } from '@/theme';
 import { formatTimestamp } from '@/utils/formatTime';
 import { toViennaTime } from '@/utils/viennaTime';
+import { TypeCounts } from './TypeCounts';
 
 interface HistorySummaryProps {
   day: HistoryDay;
-  matchCount: number;
+  /** The day's incidents that match the search text. */
+  matches: Incident[];
 }
 
 /** The number of listed incidents, and every reason why the day may be incomplete. */
-export function HistorySummary({ day, matchCount }: HistorySummaryProps): ReactNode {
+export function HistorySummary({ day, matches }: HistorySummaryProps): ReactNode {
   const { t } = useTranslation();
   if (!day.history) return null;
   const { incidents, recordedSince } = day.history;
+  const matchCount = matches.length;
   const totalCount = incidents.length;
   const recordingDate = recordedSince === null ? '' : toViennaTime(recordedSince).date;
   // A source's first response can list incidents from before the day on which recording began.
@@ -28,11 +34,14 @@ export function HistorySummary({ day, matchCount }: HistorySummaryProps): ReactN
     <>
       {showsBanner && <FeedBanner status={day.feedStatus} lastOkAt={day.lastOkAt} />}
       {totalCount > 0 && (
-        <AppText variant="small" color="secondaryText" aria-live="polite">
-          {matchCount === totalCount
-            ? t('history.total', { count: totalCount })
-            : t('history.matches', { matchCount, totalCount })}
-        </AppText>
+        <View style={styles.counts}>
+          <AppText variant="heading" aria-live="polite" style={styles.total}>
+            {matchCount === totalCount
+              ? t('history.total', { count: totalCount })
+              : t('history.matches', { matchCount, totalCount })}
+          </AppText>
+          <TypeCounts incidents={matches} />
+        </View>
       )}
       {isPartlyRecorded && recordedSince !== null && (
         <AppText variant="small" color="secondaryText">
@@ -44,3 +53,16 @@ export function HistorySummary({ day, matchCount }: HistorySummaryProps): ReactN
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+    paddingTop: SPACING.sm,
+  },
+  total: { flexShrink: 1 },
+});

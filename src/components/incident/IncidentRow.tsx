@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { TagList } from '@/components/ui/TagList';
+import { RowDivider } from '@/components/ui/RowDivider';
+import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Incident } from '@/services/api';
-import { createThemedStyles, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import {
   formatAlarmTime,
   formatIncidentLocation,
@@ -30,7 +31,6 @@ export const IncidentRow = memo(function IncidentRow({
   onPress,
 }: IncidentRowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const title = formatIncidentTitle(t, incident);
   const alarmTime = formatAlarmTime(t, incident, today);
   const locationName = formatIncidentLocation(t, incident) ?? t('incident.locationNotPublished');
@@ -63,25 +63,26 @@ export const IncidentRow = memo(function IncidentRow({
           <AppText variant="small" color="secondaryText" style={styles.detail}>
             {locationName}
           </AppText>
+          {tags.map((tag) => (
+            <Tag key={tag.label} isCompact {...tag} />
+          ))}
         </View>
-        <TagList tags={tags} />
       </View>
       <IncidentBadge incident={incident} size={46} />
+      <RowDivider />
     </Touchable>
   );
 });
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
   },
-  text: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 2 },
   detail: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
-}));
+});

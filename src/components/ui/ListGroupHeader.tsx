@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import { createThemedStyles, SPACING } from '@/theme';
 import { AppText } from './AppText';
 
-export function ListGroupHeader({ title, detail }: { title: string; detail: string }): ReactNode {
+export function ListGroupHeader({ title, detail }: { title: string; detail?: string }): ReactNode {
   const styles = useStyles();
   return (
     <View
       accessible
       role="heading"
       aria-level={2}
-      aria-label={`${title}, ${detail}`}
+      aria-label={detail === undefined ? title : `${title}, ${detail}`}
       style={styles.header}
     >
-      <AppText variant="label">{title}</AppText>
+      <AppText variant="label" color="secondaryText">
+        {title}
+      </AppText>
       <AppText variant="small" color="secondaryText">
         {detail}
       </AppText>
@@ -27,8 +29,12 @@ const useStyles = createThemedStyles((palette) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
-    backgroundColor: palette.card,
+    marginHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: palette.outline,
+    // Rows scroll beneath a sticky header.
+    backgroundColor: palette.background,
   },
 }));

@@ -2,13 +2,21 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View, type ScrollViewProps } from 'react-native';
 import { createThemedStyles, FONT_FAMILY, RADIUS, SPACING, useAppTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 /** The API's limit for search text. */
 const MAX_LENGTH = 100;
+
+/** Keyboard behavior of a scroll view that shows search results. */
+export const SEARCH_SCROLL_PROPS = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardShouldPersistTaps: 'handled',
+  // The browser treats every scroll event as a drag, including those caused by typing.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+} satisfies ScrollViewProps;
 
 interface SearchFieldProps {
   value: string;

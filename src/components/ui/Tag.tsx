@@ -16,13 +16,21 @@ export interface TagProps {
   label: string;
   icon?: LucideIcon;
   tone?: keyof typeof TONE_COLORS;
+  /** As high as a line of small text. */
+  isCompact?: boolean;
 }
 
-export function Tag({ label, icon, tone = 'neutral' }: TagProps): ReactNode {
+export function Tag({ label, icon, tone = 'neutral', isCompact }: TagProps): ReactNode {
   const { palette } = useAppTheme();
   const colors = TONE_COLORS[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: palette[colors.fill] }]}>
+    <View
+      style={[
+        styles.tag,
+        isCompact && styles.compactTag,
+        { backgroundColor: palette[colors.fill] },
+      ]}
+    >
       {icon && <Icon icon={icon} size={14} color={colors.label} />}
       <AppText variant="captionBold" color={colors.label} style={styles.label}>
         {label}
@@ -42,5 +50,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: 16,
   },
+  compactTag: { paddingHorizontal: SPACING.sm, paddingVertical: 2 },
   label: { flexShrink: 1 },
 });
