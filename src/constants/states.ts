@@ -7,6 +7,8 @@ export interface StateFacts extends Pick<State, 'alertsSupported' | 'sourceName'
   publishesWording: boolean;
   /** The source names one department per incident, however many are deployed. */
   namesOneDepartment?: boolean;
+  /** Departments need a request per incident, which can be pending or fail. */
+  listsDepartmentsSeparately?: boolean;
 }
 
 /** Bundled, so that sources can be named offline. */
@@ -14,6 +16,7 @@ export const STATES: Record<StateCode, StateFacts> = {
   NO: {
     alertsSupported: true,
     publishesWording: true,
+    listsDepartmentsSeparately: true,
     sourceName: 'WASTL Niederösterreich',
     sourceUrl: 'https://infoscreen.florian10.info/ows/wastlmobileweb/',
   },

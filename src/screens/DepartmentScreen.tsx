@@ -5,7 +5,7 @@ import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { NotFoundMessage } from '@/components/navigation/NotFoundMessage';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { Screen } from '@/components/navigation/Screen';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { ShareButton } from '@/components/ui/ShareButton';
@@ -25,7 +25,7 @@ export function DepartmentScreen({ route }: RootScreenProps<'Department'>): Reac
         />
       );
     }
-    return result.hasRequestFailed ? <LoadError onRetry={result.refresh} /> : <ListSkeleton />;
+    return result.hasRequestFailed ? <LoadError onRetry={result.refresh} /> : <DetailSkeleton />;
   }
 
   const shareButton = department && (

@@ -5,7 +5,7 @@ import { LinkIntroduction } from '@/components/independence/LinkIntroduction';
 import { NotFoundMessage } from '@/components/navigation/NotFoundMessage';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { Screen } from '@/components/navigation/Screen';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -23,7 +23,7 @@ export function IncidentScreen({ route }: RootScreenProps<'Incident'>): ReactNod
     if (incident) return <IncidentDetail incident={incident} hasRequestFailed={hasRequestFailed} />;
     if (isNotFound)
       return <NotFoundMessage title={t('detail.notFound')} message={t('detail.notFoundMessage')} />;
-    return hasRequestFailed ? <LoadError onRetry={refresh} /> : <ListSkeleton />;
+    return hasRequestFailed ? <LoadError onRetry={refresh} /> : <DetailSkeleton />;
   }
 
   return (

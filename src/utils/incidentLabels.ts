@@ -1,10 +1,24 @@
 import type { TFunction } from 'i18next';
+import { STATES } from '@/constants/states';
 import type { Incident } from '@/services/api';
 import { getDistrictName } from './districts';
 import { formatDate, formatTimestamp } from './formatTime';
 import { toViennaTime } from './viennaTime';
 
+/** Null where `typeText` is missing or is the server's label rather than the source's wording. */
+export function getSourceWording({ stateCode, typeText }: Incident): string | null {
+  return STATES[stateCode].publishesWording ? typeText : null;
+}
+
+/** False when the type `other` is only the default for a report without code and wording. */
+export function hasPublishedType(incident: Incident): boolean {
+  return (
+    incident.type !== 'other' || incident.typeCode !== null || getSourceWording(incident) !== null
+  );
+}
+
 export function formatIncidentTitle(t: TFunction, incident: Incident): string {
+  if (!hasPublishedType(incident)) return t('incident.unknownType');
   return incident.typeText ?? t(`incident.type.${incident.type}`);
 }
 

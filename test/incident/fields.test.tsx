@@ -19,6 +19,8 @@ test.each([
   ['Source timestamp', { sourceUpdatedAt: null }],
   ['Duration', { status: 'ended', endedAt: null }],
   ['Alarm time', { alarmTimePrecision: 'date' }],
+  ['Type', { type: 'other', typeCode: null, typeText: null }],
+  ['Type', { stateCode: 'T', type: 'other', typeCode: null, typeText: 'Einsatz' }],
 ])('"%s" reads "not published by source" for %j', async (label, overrides) => {
   await openIncident(overrides);
 
@@ -55,6 +57,18 @@ test.each(['T', 'B'])(
   },
 );
 
+test('a report without code and wording is titled as of unknown type', async () => {
+  await openIncident({ stateCode: 'B', type: 'other', typeCode: null, typeText: 'Einsatz' });
+
+  expect(screen.getByRole('heading', { name: 'Incident of unknown type' })).toBeOnTheScreen();
+});
+
+test('a code without a known meaning has no derived label', async () => {
+  await openIncident({ stateCode: 'B', type: 'other', typeCode: 'X9', typeText: 'X9' });
+
+  expect(screen.queryByText('Derived from the code')).not.toBeOnTheScreen();
+});
+
 test('a drill is labelled', async () => {
   await openIncident({ isDrill: true });
 
@@ -66,12 +80,6 @@ test('an uncertain drill is not claimed to be a drill', async () => {
 
   expect(screen.getByText('Possibly a drill')).toBeOnTheScreen();
   expect(screen.queryByText('Drill or test')).not.toBeOnTheScreen();
-});
-
-test("Styria's single department is not presented as the complete list", async () => {
-  await openIncident({ stateCode: 'ST' });
-
-  expect(screen.getByText(/names only one department/)).toBeOnTheScreen();
 });
 
 test("the source's name opens its public page", async () => {

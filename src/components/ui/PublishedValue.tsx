@@ -12,13 +12,8 @@ interface PublishedValueProps {
 /** A value from a source, or the statement that the source does not publish it. */
 export function PublishedValue({ value, variant }: PublishedValueProps): ReactNode {
   const { t } = useTranslation();
-  const isMissing = value === null;
   return (
-    <AppText
-      variant={isMissing ? 'small' : variant}
-      color={isMissing ? 'secondaryText' : 'text'}
-      style={styles.value}
-    >
+    <AppText variant={value === null ? 'small' : variant} style={styles.value}>
       {value ?? t('common.notPublished')}
     </AppText>
   );

@@ -18,7 +18,7 @@ export function TimeTile({ label, value, notes }: TimeTileContent & { label: str
       </AppText>
       <PublishedValue value={value} variant="heading" />
       {notes.map((note) => (
-        <AppText key={note} variant="caption" color={value === null ? 'text' : 'secondaryText'}>
+        <AppText key={note} variant="caption" color="secondaryText">
           {note}
         </AppText>
       ))}
