@@ -6,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Rss from 'lucide-react-native/icons/rss';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { CardLink } from '@/components/ui/CardLink';
 import { ExternalCardLink } from '@/components/ui/ExternalCardLink';
@@ -19,7 +20,7 @@ const LINKS = [
   { screen: 'Imprint', icon: FileText, labelKey: 'about.imprint.title' },
 ] as const;
 
-/** Links to the browser version and to each information screen other than the current one. */
+/** Links to the other information screens and, on a phone, to the browser version. */
 export function InformationLinks(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -36,12 +37,14 @@ export function InformationLinks(): ReactNode {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
-        <ExternalCardLink
-          icon={Globe}
-          label={t('about.browserVersion')}
-          description={new URL(publicUrl).host}
-          url={publicUrl}
-        />
+        {Platform.OS !== 'web' && (
+          <ExternalCardLink
+            icon={Globe}
+            label={t('about.browserVersion')}
+            description={new URL(publicUrl).host}
+            url={publicUrl}
+          />
+        )}
       </Card>
     </Section>
   );

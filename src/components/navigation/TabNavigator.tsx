@@ -6,7 +6,6 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/ui/Icon';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { DepartmentsScreen } from '@/screens/DepartmentsScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
@@ -16,6 +15,7 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { useAppSelector } from '@/store/hooks';
 import { FONT_FAMILY, TAB_BAR_HEIGHT, useAppTheme } from '@/theme';
 import type { TabParamList } from './routes';
+import { TabIcon } from './TabIcon';
 import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -45,14 +45,12 @@ export function TabNavigator(): ReactNode {
           letterSpacing: -0.25,
         },
         tabBarInactiveTintColor: palette.icon,
-        tabBarIcon: ({ focused }) => (
-          <Icon icon={TAB_ICONS[route.name]} size={24} color={focused ? 'activeTab' : 'icon'} />
-        ),
+        tabBarIcon: ({ focused }) => <TabIcon icon={TAB_ICONS[route.name]} isFocused={focused} />,
         ...(isWideLayout
           ? {
               tabBarPosition: 'left',
               tabBarVariant: 'material',
-              tabBarActiveBackgroundColor: palette.accentContainer,
+              tabBarActiveBackgroundColor: palette.activeTabContainer,
             }
           : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } }),
       })}

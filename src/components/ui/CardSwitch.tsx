@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { SPACING } from '@/theme';
+import { SPACING, useAppTheme } from '@/theme';
 import { CardLink, type CardLinkProps } from './CardLink';
 
 /** The widest of the platforms' switches, that of iOS 26. */
@@ -20,6 +20,12 @@ export function CardSwitch({
   onChange,
   ...rowProps
 }: CardSwitchProps): ReactNode {
+  const { palette } = useAppTheme();
+  // The browser's default track ignores the theme: when disabled, it is nearly white.
+  const browserColors = Platform.OS === 'web' && {
+    trackColor: { false: palette.outline, true: palette.activeSwitchTrack },
+    thumbColor: isDisabled ? palette.outline : palette.icon,
+  };
   return (
     <View style={styles.row}>
       <CardLink
@@ -34,6 +40,7 @@ export function CardSwitch({
       <Switch
         // Unlike `View`, `Switch` does not convert `aria-label` for the native control.
         accessibilityLabel={rowProps.label}
+        {...browserColors}
         value={isOn}
         disabled={isDisabled}
         style={styles.switch}
