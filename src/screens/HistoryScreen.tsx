@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
   filters: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
 });

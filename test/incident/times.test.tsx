@@ -21,10 +21,10 @@ test('the German alarm date is Austrian', async () => {
   expect(getField('Alarmzeit')).toHaveTextContent(/12\. Jänner 2027/);
 });
 
-test('a first-seen time is not presented as the alarm time', async () => {
+test('a first-seen time is a note below the published date', async () => {
   await openIncident({ alarmTimePrecision: 'first_seen' });
 
-  expect(getField('Alarm time')).toHaveTextContent(/not published by source.*first seen at 14:20/);
+  expect(getField('Alarm time')).toHaveTextContent(/12 January 2027first seen at 14:20/);
 });
 
 test('a date without a time never shows midnight', async () => {

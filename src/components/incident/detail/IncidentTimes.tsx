@@ -24,7 +24,7 @@ function describeAlarmTime(t: TFunction, incident: Incident, nowMs: number): Tim
     case 'exact':
       return { value: time, notes: [longDate, relativeTime] };
     case 'first_seen':
-      return { value: null, notes: [t('incident.firstSeen', { time }), longDate, relativeTime] };
+      return { value: longDate, notes: [t('incident.firstSeen', { time }), relativeTime] };
     case 'date':
       return { value: longDate, notes: [t('detail.timeOfDayNotPublished')] };
   }
