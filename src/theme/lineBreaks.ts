@@ -37,9 +37,9 @@ function addWordBreaks(word: string): string {
  */
 export function addLineBreakHints(text: string, fontSize: number): string {
   const maxWordLength = MIN_COLUMN_WIDTH / (fontSize * CHARACTER_WIDTH_RATIO);
+  const isTooLong = (word: string): boolean =>
+    word.split('-').some(({ length }) => length > maxWordLength);
   return text
-    .split(' ')
-    .map((word) => (word.length > maxWordLength && !isAddress(word) ? addWordBreaks(word) : word))
-    .join(' ')
+    .replace(/\S+/g, (word) => (isTooLong(word) && !isAddress(word) ? addWordBreaks(word) : word))
     .replace(/ - /g, `${NO_BREAK_SPACE}- `);
 }
