@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useToday } from '@/hooks/useClock';
-import { useStateFeed } from '@/hooks/useStateFeed';
+import { useVisibleStateFeed } from '@/hooks/useStateFeed';
 import type { StateCode } from '@/services/api';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { formatTimestamp } from '@/utils/formatTime';
@@ -15,7 +15,7 @@ export function StaleStateNote({ stateCode }: { stateCode: StateCode }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const { status, lastOkAt } = useStateFeed(stateCode);
+  const { status, lastOkAt } = useVisibleStateFeed(stateCode);
   if (status === 'current' || status === 'loading') return null;
 
   function formatNote(state: string): string {

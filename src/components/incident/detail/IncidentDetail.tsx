@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { STATES } from '@/constants/states';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { useStateFeed } from '@/hooks/useStateFeed';
+import { useVisibleStateFeed } from '@/hooks/useStateFeed';
 import type { Incident } from '@/services/api';
 import { SPACING } from '@/theme';
 import { combineFeedStatus } from '@/utils/feedStatus';
@@ -24,7 +24,7 @@ interface IncidentDetailProps {
 export function IncidentDetail({ incident, hasRequestFailed }: IncidentDetailProps): ReactNode {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
-  const feed = useStateFeed(incident.stateCode);
+  const feed = useVisibleStateFeed(incident.stateCode);
   const status = combineFeedStatus(feed.status, hasRequestFailed);
   const isCurrent = status === 'current';
   const isListed = feed.incidents.some(({ id }) => id === incident.id);
