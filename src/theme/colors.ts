@@ -59,6 +59,9 @@ export const DARK_PALETTE: Palette = {
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 
+/** Visible on light and on dark backgrounds. */
+export const HOVER_TINT = 'rgba(128, 128, 128, 0.07)';
+
 /** Equal in both themes. */
 export const INCIDENT_TYPE_COLORS: Record<IncidentType, { fill: string; label: string }> = {
   fire: { fill: '#E00000', label: WHITE },

@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { DepartmentsScreen } from '@/screens/DepartmentsScreen';
@@ -30,7 +31,8 @@ export function TabNavigator(): ReactNode {
   const lastStateCode = useAppSelector((state) => state.settings.lastStateCode);
   return (
     <Tabs.Navigator
-      backBehavior="history"
+      // `history` drops a revisited tab, after which the browser's back button leaves the app early.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={({ route }) => ({

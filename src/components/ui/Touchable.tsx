@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { HOVER_TINT } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -32,8 +33,8 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
       {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       {...pressableProps}
       style={({ hovered, pressed }) => [
-        style,
         hovered && styles.hovered,
+        style,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -42,7 +43,8 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.92 },
+  // A transparent control gets the tint, a filled one darkens. Opacity would cost text contrast.
+  hovered: { backgroundColor: HOVER_TINT, filter: 'brightness(0.97)' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
 });
