@@ -1,4 +1,4 @@
-import { addLineBreakHints } from '@/theme';
+import { addLineBreakHints } from '../../src/theme/lineBreaks';
 
 test('a long compound breaks between its parts', () => {
   expect(addLineBreakHints('Schadstoffberatungsdienst', 20).split('\u00ad')).toEqual([
