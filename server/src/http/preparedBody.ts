@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import createEtag from 'etag';
@@ -33,21 +34,25 @@ export class PreparedBody<Content> {
   }
 
   async send(request: Request, response: Response): Promise<void> {
-    response.setHeader('ETag', this.etag);
-    response.vary('Accept-Encoding');
-    // `fetch` adds `Cache-Control: no-cache` to a conditional request, which disables `fresh`.
-    const hasEqualEtag = response.statusCode === 200 && request.get('If-None-Match') === this.etag;
-    if (hasEqualEtag || request.fresh) {
-      response.status(304).end();
+    // One `writeHead` call avoids several slow method lookups on the Express response.
+    const headers: OutgoingHttpHeaders = { ETag: this.etag, Vary: 'Accept-Encoding' };
+    if (response.statusCode === 200 && this.isCachedByClient(request)) {
+      response.writeHead(304, headers).end();
       return;
     }
     let bytes = this.bytes;
     if (bytes.length >= MIN_COMPRESSED_BYTES && request.acceptsEncodings('gzip')) {
       bytes = await (this.compressedBytes ??= compressWithGzip(bytes));
-      response.setHeader('Content-Encoding', 'gzip');
+      headers['Content-Encoding'] = 'gzip';
     }
-    response.setHeader('Content-Type', this.contentType);
-    response.setHeader('Content-Length', bytes.length);
-    response.end(bytes);
+    headers['Content-Type'] = this.contentType;
+    headers['Content-Length'] = bytes.length;
+    response.writeHead(response.statusCode, headers).end(bytes);
+  }
+
+  private isCachedByClient(request: Request): boolean {
+    const cachedEtags = request.headers['if-none-match'];
+    // `fetch` adds `Cache-Control: no-cache` to a conditional request, which disables `fresh`.
+    return cachedEtags !== undefined && (cachedEtags === this.etag || request.fresh);
   }
 }

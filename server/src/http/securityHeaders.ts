@@ -6,15 +6,17 @@ function isHttps(publicUrl: string): boolean {
 }
 
 /** For every response. A browser that opens one as a document may load and run nothing. */
-export function createBaseSecurityHeaders(publicUrl: string): RequestHandler[] {
-  return [
-    helmet.contentSecurityPolicy({
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    }),
-    helmet.xContentTypeOptions(),
-    ...(isHttps(publicUrl) ? [helmet.strictTransportSecurity({ includeSubDomains: false })] : []),
-  ];
+export function createBaseSecurityHeaders(publicUrl: string): RequestHandler {
+  // One middleware, because helmet's one for each header slows down the state routes.
+  const headers = new Map([
+    ['Content-Security-Policy', "default-src 'none';frame-ancestors 'none'"],
+    ['X-Content-Type-Options', 'nosniff'],
+  ]);
+  if (isHttps(publicUrl)) headers.set('Strict-Transport-Security', 'max-age=31536000');
+  return (_request, response, next) => {
+    response.setHeaders(headers);
+    next();
+  };
 }
 
 /** For the browser version, in addition to the base headers, whose policy it replaces. */
