@@ -9,6 +9,8 @@ export interface StateFacts extends Pick<State, 'alertsSupported' | 'sourceName'
   namesOneDepartment?: boolean;
   /** Departments need a request per incident, which can be pending or fail. */
   listsDepartmentsSeparately?: boolean;
+  /** A city whose professional brigade does not report to the source. */
+  omittedDistrictId?: string;
 }
 
 /** Bundled, so that sources can be named offline. */
@@ -23,6 +25,7 @@ export const STATES: Record<StateCode, StateFacts> = {
   OO: {
     alertsSupported: true,
     publishesWording: true,
+    omittedDistrictId: '401',
     sourceName: 'Oö. Landes-Feuerwehrverband',
     sourceUrl: 'https://einsaetze.ooelfv.at/einsatz/aktuell',
   },
@@ -30,6 +33,7 @@ export const STATES: Record<StateCode, StateFacts> = {
     alertsSupported: false,
     publishesWording: true,
     namesOneDepartment: true,
+    omittedDistrictId: '601',
     sourceName: 'Landesfeuerwehrverband Steiermark',
     sourceUrl: 'https://einsatzkarte.lfvstmk.at/karte_app_public.html',
   },

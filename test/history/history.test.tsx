@@ -67,6 +67,23 @@ test('the day is counted by type', async () => {
   expect(screen.getByRole('img', { name: 'Technical, 2 incidents' })).toBeOnTheScreen();
 });
 
+test('the list names its source', async () => {
+  api.addIncident();
+
+  await openHistory();
+
+  expect(screen.getByText(/^As reported by WASTL Niederösterreich\./)).toBeOnTheScreen();
+});
+
+test.each([
+  ['OO', 'Linz'],
+  ['ST', 'Graz'],
+])('the history of %s says that its source omits %s', async (stateCode, city) => {
+  await openHistory(`?state=${stateCode}`);
+
+  expect(screen.getByText(`This source usually omits incidents in ${city}.`)).toBeOnTheScreen();
+});
+
 test('the previous day lists its own incidents', async () => {
   api.addIncident();
   api.addIncident({ ...YESTERDAY, typeText: 'Kaminbrand' });

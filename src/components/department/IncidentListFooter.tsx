@@ -2,16 +2,14 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { NotConnectedMessage } from '@/components/feed/NotConnectedMessage';
-import { AppText } from '@/components/ui/AppText';
+import { SourceNote } from '@/components/feed/SourceNote';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
-import { STATES } from '@/constants/states';
 import type { DepartmentResult } from '@/hooks/useDepartment';
 import type { StateFeed } from '@/hooks/useStateFeed';
-import { SPACING } from '@/theme';
+import { RecordingStartNote } from './RecordingStartNote';
 
 interface IncidentListFooterProps {
   result: DepartmentResult;
@@ -29,19 +27,16 @@ export function IncidentListFooter({ result, feed }: IncidentListFooterProps): R
     const action = { label: t('common.retry'), onPress: () => void refresh() };
     return <EmptyState icon={WifiOff} message={t('departments.incompleteList')} action={action} />;
   }
-  if (incidents.length > 0) {
-    return (
-      <AppText variant="caption" color="secondaryText" style={styles.sourceNote}>
-        {t('departments.sourceNote', { source: STATES[feed.stateCode].sourceName })}
-      </AppText>
-    );
-  }
+  if (incidents.length > 0) return <SourceNote stateCode={feed.stateCode} />;
   if (feed.status === 'notConnected') {
     return <NotConnectedMessage stateCode={feed.stateCode} />;
   }
   const hasNeverHadData = feed.status === 'sourceDown' && feed.lastOkAt === null;
   const message = t(hasNeverHadData ? 'feed.noCurrentData' : 'departments.noIncidents');
-  return <EmptyState icon={CalendarOff} message={message} />;
+  return (
+    <>
+      <EmptyState icon={CalendarOff} message={message} />
+      <RecordingStartNote stateCode={feed.stateCode} />
+    </>
+  );
 }
-
-const styles = StyleSheet.create({ sourceNote: { padding: SPACING.lg } });

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { SourceNote } from '@/components/feed/SourceNote';
 import { IncidentRow } from '@/components/incident/IncidentRow';
 import { ListGroupHeader } from '@/components/ui/ListGroupHeader';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -44,6 +45,7 @@ export function HistoryList({ day, incidents, today, header }: HistoryListProps)
       stickySectionHeadersEnabled
       ListHeaderComponent={header}
       ListEmptyComponent={<HistoryPlaceholder day={day} />}
+      ListFooterComponent={incidents.length > 0 ? <SourceNote stateCode={day.stateCode} /> : null}
       initialNumToRender={20}
       refreshControl={<PullToRefresh onRefresh={day.refresh} />}
       {...SEARCH_SCROLL_PROPS}

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FeedBanner } from '@/components/feed/FeedBanner';
 import { AppText } from '@/components/ui/AppText';
+import { STATES } from '@/constants/states';
 import type { HistoryDay } from '@/hooks/useHistoryDay';
 import type { Incident } from '@/services/api';
 import { SPACING } from '@/theme';
+import { getDistrictName } from '@/utils/districts';
 import { formatTimestamp } from '@/utils/formatTime';
 import { toViennaTime } from '@/utils/viennaTime';
 import { TypeCounts } from './TypeCounts';
@@ -27,6 +29,7 @@ export function HistorySummary({ day, matches }: HistorySummaryProps): ReactNode
   // A source's first response can list incidents from before the day on which recording began.
   const isPartlyRecorded =
     day.date === recordingDate || (day.date < recordingDate && totalCount > 0);
+  const { omittedDistrictId } = STATES[day.stateCode];
   const showsBanner =
     day.feedStatus === 'notConnected' ? totalCount > 0 : day.feedStatus !== 'current';
 
@@ -48,6 +51,11 @@ export function HistorySummary({ day, matches }: HistorySummaryProps): ReactNode
           {t('history.partlyRecorded', {
             time: formatTimestamp(t, recordedSince, day.date, 'inline'),
           })}
+        </AppText>
+      )}
+      {omittedDistrictId !== undefined && (
+        <AppText variant="small" color="secondaryText">
+          {t('map.list.omittedDistrict', { district: getDistrictName(omittedDistrictId) })}
         </AppText>
       )}
     </>
