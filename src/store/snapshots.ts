@@ -8,7 +8,8 @@ import { stateIncidentsSchema, timestampSchema } from '@/services/api/responseSc
 import { createPersistedReducer } from './persistence';
 
 // Android cannot read a stored value above about 2 MB and limits all of them to 6 MB.
-const MAX_STORED_CHARACTERS = 700_000;
+// redux-persist escapes the JSON once more, which turns this into less than 800 KB.
+const MAX_STORED_CHARACTERS = 650_000;
 
 /** The last response for one state. */
 export interface Snapshot extends StateIncidents {

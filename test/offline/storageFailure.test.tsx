@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { SAMPLE_DEPARTMENTS } from '../../dev/apiStandIn/sampleData';
+import { ApiStandIn } from '../../dev/apiStandIn/ApiStandIn';
+import { buildIncident, SAMPLE_DEPARTMENTS } from '../../dev/apiStandIn/sampleData';
 import {
   getFavorites,
   listNames,
@@ -96,6 +97,16 @@ test('a snapshot that cannot be read is replaced', async () => {
   await launchApp();
 
   expect(await workingStorage.getItem(SNAPSHOT_KEY)).toContain('fetchedAt');
+});
+
+test('a snapshot of 3,000 incidents is stored in at most 800 KB', async () => {
+  const api = new ApiStandIn(Array.from({ length: 3000 }, () => buildIncident()));
+
+  await launchApp({ api });
+
+  const byteCount = Buffer.byteLength(await AsyncStorage.getItem(SNAPSHOT_KEY));
+  expect(byteCount).toBeGreaterThan(600_000);
+  expect(byteCount).toBeLessThanOrEqual(800_000);
 });
 
 test('a favorite that cannot be written is reported', async () => {
