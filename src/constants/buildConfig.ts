@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform, type PlatformOSType } from 'react-native';
 
@@ -12,5 +13,6 @@ const extra: ExtraConfig = Constants.expoConfig?.extra ?? {};
 export const BUILD_CONFIG = {
   version: Constants.expoConfig?.version,
   publicUrl: extra.publicUrl,
-  hasGoogleMapsKey: extra.hasGoogleMapsKey?.[Platform.OS] === true,
+  // Expo Go receives this configuration, but was built without the key.
+  hasGoogleMapsKey: extra.hasGoogleMapsKey?.[Platform.OS] === true && !isRunningInExpoGo(),
 };
