@@ -4,6 +4,7 @@ import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import { useServices } from '@/services/services';
 import { subscribeToDeviceEvents } from './deviceEvents';
+import { subscribeToStoredFavorites } from './favorites';
 import { createAppStore } from './store';
 
 /** Renders its children once device storage has been read. */
@@ -12,6 +13,7 @@ export function StoreProvider({ children }: PropsWithChildren): ReactNode {
   const [store] = useState(() => createAppStore(services));
   const [persistor] = useState(() => persistStore(store));
   useEffect(() => subscribeToDeviceEvents(store.dispatch), [store]);
+  useEffect(() => subscribeToStoredFavorites(store.dispatch), [store]);
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>{children}</PersistGate>

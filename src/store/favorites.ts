@@ -6,8 +6,8 @@ import {
   departmentSchema,
   timestampSchema,
 } from '@/services/api/responseSchemas';
-import { createPersistedReducer } from './persistence';
-import type { AppThunk, RootState } from './store';
+import { createPersistedReducer, subscribeToStoredState } from './persistence';
+import type { AppDispatch, AppThunk, RootState } from './store';
 
 export const MAX_FAVORITE_COUNT = 50;
 
@@ -52,6 +52,9 @@ const favoritesSlice = createSlice({
     insertFavorite: (state, { payload: favorite }: PayloadAction<Favorite>) => {
       state.entries.unshift(favorite);
     },
+    replaceFavorites: (state, { payload: entries }: PayloadAction<Favorite[]>) => {
+      state.entries = entries;
+    },
     removeFavorite: (state, { payload: departmentId }: PayloadAction<string>) => {
       state.entries = state.entries.filter((favorite) => favorite.departmentId !== departmentId);
     },
@@ -76,10 +79,16 @@ const favoritesSlice = createSlice({
 
 export const { removeFavorite, setNotify } = favoritesSlice.actions;
 
-export const favoritesReducer = createPersistedReducer(favoritesSlice.reducer, {
-  key: 'favorites',
-  schema: favoritesStateSchema,
-});
+const PERSIST_OPTIONS = { key: 'favorites', schema: favoritesStateSchema };
+
+export const favoritesReducer = createPersistedReducer(favoritesSlice.reducer, PERSIST_OPTIONS);
+
+/** Adopts the favorites of another browser tab, which the next write would otherwise discard. */
+export function subscribeToStoredFavorites(dispatch: AppDispatch): () => void {
+  return subscribeToStoredState(PERSIST_OPTIONS, ({ entries }) =>
+    dispatch(favoritesSlice.actions.replaceFavorites(entries)),
+  );
+}
 
 /** The most recently added favorite is first. */
 export function selectFavorites(state: RootState): Favorite[] {

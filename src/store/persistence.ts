@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig } from 'redux-persist';
+import { getStoredState, persistReducer, type PersistConfig } from 'redux-persist';
 import * as v from 'valibot';
+import { subscribeToExternalWrites } from '@/services/externalWrites';
 import { markReadOnly, userDataStorage } from './userDataStorage';
 
 /** Format version of everything in device storage. A format change needs a migration here. */
@@ -39,4 +40,16 @@ export function createPersistedReducer<State extends object>(
     },
     reducer,
   );
+}
+
+/** Calls `listener` with each valid state that another instance of the app stores under `key`. */
+export function subscribeToStoredState<State>(
+  { key, schema }: PersistOptions<State>,
+  listener: (state: State) => void,
+): () => void {
+  return subscribeToExternalWrites(`${KEY_PREFIX}${key}`, async () => {
+    const config = { key, keyPrefix: KEY_PREFIX, storage: AsyncStorage };
+    const result = v.safeParse(schema, await getStoredState(config).catch(() => undefined));
+    if (result.success) listener(result.output);
+  });
 }
