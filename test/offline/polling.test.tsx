@@ -7,6 +7,7 @@ const coverScreen = () => receiveLink(`${PUBLIC_URL}/about`);
 
 describe.each([
   ['History', '/archive', '/history'],
+  ['Departments', '/search', '/states/B/incidents'],
   ['the Department Page', '/department/b-gols', '/departments/b-gols/incidents'],
 ])('%s', (_screenName, screenPath, apiPath) => {
   let api;

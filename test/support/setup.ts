@@ -21,6 +21,14 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
+// Hermes lacks these constructors.
+delete Intl.DisplayNames;
+delete Intl.ListFormat;
+delete Intl.Locale;
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+delete Intl.Segmenter;
+
 beforeEach(async () => {
   jest.clearAllTimers();
   jest.setSystemTime(new Date('2027-01-12T14:30:00+01:00'));

@@ -7,11 +7,6 @@ import {
 } from '@/utils/formatTime';
 import { addDays, toViennaTime } from '@/utils/viennaTime';
 
-// Hermes lacks these constructors.
-delete Intl.RelativeTimeFormat;
-delete Intl.PluralRules;
-delete Intl.ListFormat;
-
 const translateGerman = createI18n('de').t;
 const translateEnglish = createI18n('en').t;
 
