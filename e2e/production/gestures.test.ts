@@ -18,6 +18,7 @@ test.beforeEach(async ({ page, backend }) => {
   await backend.publishIncident({ state: 'NO', municipality: 'Horn' });
   await page.goto('/');
   await expect(page.getByTestId('incident-marker')).toBeInViewport();
+  await expect(page.getByTestId('static-sheet')).toHaveCount(0);
 });
 
 test('dragging the handle expands the sheet', async ({ page }) => {
@@ -26,6 +27,21 @@ test('dragging the handle expands the sheet', async ({ page }) => {
   await dragElement(handle, 0, -350);
 
   await expect.poll(async () => (await getBounds(handle)).y).toBeLessThan(150);
+});
+
+test('a sheet dragged up by its list stays expanded when its height changes', async ({ page }) => {
+  const handle = page.getByTestId('sheet-handle');
+  const frame = page.getByTestId('map-frame');
+  const { height } = await getBounds(frame);
+  await dragElement(page.getByTestId('incident-row'), 0, -600);
+  await expect(handle).toHaveAttribute('aria-expanded', 'true');
+
+  await page.setViewportSize({ width: 390, height: 800 });
+
+  await expect.poll(async () => (await getBounds(frame)).height).toBeLessThan(height);
+  // Hovering waits until the handle has stopped moving.
+  await handle.hover();
+  expect((await getBounds(handle)).y).toBeLessThan(150);
 });
 
 test('the wheel zooms the map', async ({ page }) => {

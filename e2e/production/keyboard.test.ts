@@ -15,6 +15,8 @@ async function tabToElement(page: Page, element: Locator) {
 test('an incident opens from the list by keyboard', async ({ page, backend }) => {
   const { id } = await backend.publishIncident({ state: 'NO' });
   await page.goto('/');
+  await expect(page.getByTestId('outline-map')).toBeVisible();
+  await expect(page.getByTestId('static-sheet')).toHaveCount(0);
 
   await tabToElement(page, page.getByTestId('incident-row'));
   await page.keyboard.press('Enter');

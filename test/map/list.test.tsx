@@ -1,17 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { SHEET_INDEX } from '@/hooks/useSheetHeights';
+import { screen } from '@testing-library/react-native';
 import { getTimestampMinutesAgo } from '../../dev/apiStandIn/sampleData';
-import { pressButton, pressElement } from '../support/launchApp';
-import { dragSheet, tapDistrict } from './support/actions';
+import { pressElement } from '../support/launchApp';
 import { BADEN, NO_COORDINATES } from './support/fixtures';
-import { finishAnimations, openMap } from './support/openMap';
-import {
-  listDistrictFills,
-  listMarkers,
-  listRows,
-  listRowTitles,
-  NEUTRAL,
-} from './support/queries';
+import { openMap } from './support/openMap';
+import { listDistrictFills, listRows, listRowTitles, NEUTRAL } from './support/queries';
 
 test('the list starts with the newest alarm', async () => {
   await openMap([
@@ -45,49 +37,6 @@ describe.each([null, '999'])('an incident with the district id %s', (districtId)
 
     expect(new Set(listDistrictFills())).toEqual(new Set([NEUTRAL]));
   });
-});
-
-test('the handle expands the sheet without a drag', async () => {
-  await openMap([BADEN]);
-
-  await pressButton('1 incident reported');
-
-  expect(screen.getByTestId('sheet-handle')).toBeExpanded();
-});
-
-test('the handle lowers the expanded sheet', async () => {
-  await openMap([BADEN]);
-  await dragSheet('expanded');
-
-  await pressElement(screen.getByTestId('sheet-handle'));
-
-  expect(screen.getByTestId('sheet-handle')).toBeCollapsed();
-});
-
-test('keyboard focus in the list expands the sheet', async () => {
-  await openMap([BADEN]);
-
-  fireEvent(screen.getByTestId('incident-list'), 'focus');
-  await finishAnimations();
-
-  expect(screen.getByTestId('sheet-handle')).toBeExpanded();
-});
-
-test('the expanded sheet hides the map from screen readers', async () => {
-  await openMap([BADEN]);
-
-  await dragSheet('expanded');
-
-  expect(listMarkers()).toHaveLength(0);
-});
-
-test('tapping a district raises the collapsed sheet', async () => {
-  await openMap([BADEN]);
-  await dragSheet('collapsed');
-
-  await tapDistrict(BADEN);
-
-  expect(screen.getByTestId('bottom-sheet').props.animatedIndex.get()).toBe(SHEET_INDEX.resting);
 });
 
 test.each([

@@ -1,9 +1,9 @@
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import type { Incident, LocationPrecision } from '@/services/api';
 import { RADIUS, SPACING } from '@/theme';
 import { getDistrictName } from '@/utils/districts';
@@ -31,7 +31,7 @@ export function IncidentMiniMap({ incident }: { incident: Incident }): ReactNode
         style={[styles.map, { backgroundColor: palette.background }]}
         onLayout={handleLayout}
       >
-        <Suspense>{size && <LazyMiniMapCanvas incident={incident} size={size} />}</Suspense>
+        {size && <LazyMiniMapCanvas incident={incident} size={size} />}
         <View style={[styles.frame, { borderColor: palette.otherState.outline }]} />
       </View>
       <AppText variant="caption" color="secondaryText">

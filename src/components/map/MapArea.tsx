@@ -1,10 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useCameraControl } from '@/hooks/useCameraControl';
+import { useCameraControl } from '@/hooks/map/useCameraControl';
 import { useLayoutHeight } from '@/hooks/useLayoutSize';
-import { useMapPressHandlers } from '@/hooks/useMapPressHandlers';
-import { useUserPosition } from '@/hooks/useUserPosition';
+import { useMapPressHandlers } from '@/hooks/map/useMapPressHandlers';
+import { useUserPosition } from '@/hooks/map/useUserPosition';
 import { TOUCH_TARGET_SIZE } from '@/theme';
 import type { Viewport } from '@/utils/map/camera';
 import type { Size } from '@/utils/map/geometry';
@@ -28,7 +28,7 @@ export interface MapFrame {
   bottomInset: number;
 }
 
-export interface MapAreaProps extends MapFrame {
+interface MapAreaProps extends MapFrame {
   feed: MapFeed;
   filter: ListFilter | null;
   onFilterChange: (filter: ListFilter | null) => void;
@@ -42,7 +42,7 @@ function createViewport({ size, topInset, bottomInset }: MapFrame): Viewport {
 }
 
 /** The map with its legend and controls. */
-export function MapArea({
+export const MapArea = memo(function MapArea({
   feed,
   size,
   topInset,
@@ -94,7 +94,7 @@ export function MapArea({
       </Animated.View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import type { Incident } from '@/services/api';
 import { SPACING, useAppTheme } from '@/theme';
 import { getVisibleBounds, toScreenPoint } from '@/utils/map/camera';
@@ -17,7 +17,7 @@ import { MapCredit } from './overlays/MapCredit';
 
 const HIGHLIGHT_OPACITY = 0.22;
 
-export interface MiniMapCanvasProps {
+interface MiniMapCanvasProps {
   incident: Incident;
   size: Size;
 }

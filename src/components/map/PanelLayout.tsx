@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { useLayoutHeight } from '@/hooks/useLayoutSize';
 import { createThemedStyles, SPACING } from '@/theme';
-import { DeferredMap } from './DeferredMap';
+import { LazyMapPane } from './lazyMapViews';
 import { ActiveIncidentList } from './list/ActiveIncidentList';
 import { ClearFilterButton, ListSummary } from './list/ListSummary';
 import type { MapScreenModel } from './mapScreenModel';
@@ -11,6 +12,7 @@ import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
 /** The list as a panel beside the map. */
 export const PanelLayout = memo(function PanelLayout(model: MapScreenModel): ReactNode {
   const styles = useStyles();
+  const { background } = useMapPalette();
   const { feed, list, manualRefresh } = model;
   const [topInset, measureStatusBar] = useLayoutHeight(MIN_STATUS_BAR_HEIGHT);
   return (
@@ -20,11 +22,11 @@ export const PanelLayout = memo(function PanelLayout(model: MapScreenModel): Rea
           <ListSummary feed={feed} list={list} />
           <ClearFilterButton list={list} />
         </View>
-        <ActiveIncidentList {...model} isInSheet={false} />
+        <ActiveIncidentList {...model} />
       </View>
-      <View style={styles.map}>
+      <View style={[styles.map, { backgroundColor: background }]}>
         <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
-        <DeferredMap isListVisible feed={feed} list={list} topInset={topInset} bottomInset={0} />
+        <LazyMapPane feed={feed} list={list} topInset={topInset} bottomInset={0} />
       </View>
     </View>
   );

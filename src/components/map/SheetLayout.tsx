@@ -1,62 +1,41 @@
-import { useIsFocused } from '@react-navigation/native';
-import { memo, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type FocusEvent } from 'react-native';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { useLayoutHeight } from '@/hooks/useLayoutSize';
-import { SHEET_INDEX, useSheetHeights } from '@/hooks/useSheetHeights';
-import { SPACING } from '@/theme';
-import { DeferredMap } from './DeferredMap';
-import { isKeyboardFocus } from './desktopInput';
-import { IncidentSheet } from './list/IncidentSheet';
-import { DEFAULT_HANDLE_HEIGHT } from './list/SheetHandle';
-import { useSheetControl } from './list/useSheetControl';
+import { LazyMapWithSheet } from './lazyMapViews';
 import type { MapScreenModel } from './mapScreenModel';
 import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
+import { DEFAULT_HANDLE_HEIGHT } from './sheet/SheetHandle';
+import { StaticSheet } from './sheet/StaticSheet';
+import { SHEET_INDEX, useSheetHeights } from './sheet/useSheetHeights';
 
-/** The list in a sheet over the map. It precedes the map in the keyboard's order. */
+/** The list in a sheet over the map. A static sheet shows it until the draggable one is in position. */
 export const SheetLayout = memo(function SheetLayout(model: MapScreenModel): ReactNode {
-  const { feed, list, manualRefresh } = model;
-  const sheet = useSheetControl();
-  const isFocused = useIsFocused();
+  const { feed, manualRefresh } = model;
+  const { background } = useMapPalette();
   const [topInset, measureStatusBar] = useLayoutHeight(MIN_STATUS_BAR_HEIGHT);
-  const [handleHeight, measureHandle] = useLayoutHeight(DEFAULT_HANDLE_HEIGHT);
+  const [handleHeight, onHandleLayout] = useLayoutHeight(DEFAULT_HANDLE_HEIGHT);
   const heights = useSheetHeights(feed, handleHeight, topInset);
-  const [hasSheetAppeared, setHasSheetAppeared] = useState(false);
-  const isCollapsed = sheet.index === SHEET_INDEX.collapsed;
-  const isExpanded = sheet.index === SHEET_INDEX.expanded;
+  const [index, setIndex] = useState(SHEET_INDEX.resting);
+  const [isDraggable, setIsDraggable] = useState(false);
+  const sheetProps = { model, index, heights, topInset, onHandleLayout };
 
-  function revealFocusedMap(event: FocusEvent): void {
-    if (isExpanded && isKeyboardFocus(event)) sheet.snapToIndex(SHEET_INDEX.resting);
-  }
+  const handleDraggableIndexChange = useCallback((nearestIndex: number) => {
+    setIndex(nearestIndex);
+    setIsDraggable(true);
+  }, []);
 
-  // In the browser, a hidden screen has a height of 0, at which the sheet loses its index. Only the
-  // expanded sheet keeps it, and with it the list's scroll position.
-  const isSheetMounted = Platform.OS !== 'web' || isFocused || isExpanded;
   return (
-    <View style={styles.layout}>
+    <View style={[styles.layout, { backgroundColor: background }]}>
       <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
-      {isSheetMounted && (
-        <IncidentSheet
-          model={model}
-          control={sheet}
-          heights={heights}
-          topInset={topInset + SPACING.xs}
-
-          onPositioned={() => setHasSheetAppeared(true)}
-          onHandleLayout={measureHandle}
-        />
-      )}
-      <DeferredMap
-        isListVisible={hasSheetAppeared}
-        feed={feed}
-        list={list}
-        topInset={topInset}
-        bottomInset={isCollapsed ? heights.collapsed : heights.resting}
-        accessibilityElementsHidden={isExpanded}
-        importantForAccessibility={isExpanded ? 'no-hide-descendants' : 'auto'}
-        onFocus={revealFocusedMap}
+      <LazyMapWithSheet
+        {...sheetProps}
+        hasContent={isDraggable}
+        onIndexChange={handleDraggableIndexChange}
       />
+      {!isDraggable && <StaticSheet {...sheetProps} onIndexChange={setIndex} />}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ layout: { flex: 1 } });
+const styles = StyleSheet.create({ layout: { flex: 1, overflow: 'hidden' } });

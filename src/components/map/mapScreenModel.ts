@@ -1,4 +1,4 @@
-import type { FilteredList } from '@/hooks/useListFilter';
+import type { FilteredList } from '@/hooks/map/useListFilter';
 import type { ManualRefresh } from '@/hooks/useManualRefresh';
 import type { StateFeed } from '@/hooks/useStateFeed';
 

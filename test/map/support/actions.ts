@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { SHEET_INDEX } from '@/hooks/useSheetHeights';
+import { SHEET_INDEX } from '@/components/map/sheet/useSheetHeights';
 import { advanceTime } from '../../support/device';
 import { pressElement } from '../../support/launchApp';
 import { finishAnimations } from './openMap';
@@ -48,6 +49,12 @@ export function tapDistrict(location) {
 
 export async function dragSheet(snapPointName) {
   screen.getByTestId('bottom-sheet').props.animatedIndex.set(SHEET_INDEX[snapPointName]);
+  await advanceTime();
+  await finishAnimations();
+}
+
+export async function pressAndroidBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   await advanceTime();
   await finishAnimations();
 }

@@ -1,16 +1,20 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 export { FlatList as BottomSheetFlatList } from 'react-native';
 
+/** A test sets `isMeasured` to false to keep the sheet from reaching its position. */
+export const SHEET_LAYOUT = { isMeasured: true };
+
 /** Unlike the library's mock, it renders the handle, moves at once and exposes the sheet's props. */
 export default function BottomSheet({ ref, handleComponent: Handle, children, ...sheetProps }) {
-  const { index, animatedIndex, onChange } = sheetProps;
-  const [mountAnimation] = useState(sheetProps.animationConfigs);
+  const { index, animatedIndex } = sheetProps;
   useImperativeHandle(ref, () => ({ snapToIndex: (nextIndex) => animatedIndex.set(nextIndex) }));
-  useEffect(() => onChange(index), [index, onChange]);
+  useEffect(() => {
+    if (SHEET_LAYOUT.isMeasured) animatedIndex.set(index);
+  }, [index, animatedIndex]);
   return (
-    <View testID="bottom-sheet" {...sheetProps} mountAnimation={mountAnimation}>
+    <View testID="bottom-sheet" {...sheetProps}>
       <Handle />
       {children}
     </View>

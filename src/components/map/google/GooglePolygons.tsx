@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { Polygon } from 'react-native-maps';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import {
   getGoogleDistrictColors,
   getGoogleStateColors,

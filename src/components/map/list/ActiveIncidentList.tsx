@@ -1,10 +1,11 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import { IncidentRow } from '@/components/incident/IncidentRow';
 import { ListGroupHeader } from '@/components/ui/ListGroupHeader';
 import { useToday } from '@/hooks/useClock';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useOpenIncident } from '@/hooks/useOpenIncident';
 import { SPACING } from '@/theme';
 import { getListFilterKey } from '@/utils/map/listFilter';
@@ -21,23 +22,22 @@ const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 10 }
 const HAS_PULL_TO_REFRESH = Platform.OS !== 'web';
 
 interface ActiveIncidentListProps extends MapScreenModel {
-  isInSheet: boolean;
-  maxItemCount?: number;
+  listComponent?: typeof FlatList | typeof BottomSheetFlatList;
+  initialRowCount?: number;
 }
 
 export function ActiveIncidentList({
-  isInSheet,
-  maxItemCount,
+  listComponent: List = FlatList,
+  initialRowCount = INITIAL_ROW_COUNT,
   ...model
 }: ActiveIncidentListProps): ReactNode {
   const { t } = useTranslation();
-  const { feed, list, manualRefresh } = model;
+  const { feed, list } = model;
+  // Separate from the refresh button's state: on iOS, `refreshing` also scrolls the list.
+  const pullRefresh = useManualRefresh(feed.refresh);
   const today = useToday();
   const openIncident = useOpenIncident();
-  const items = useMemo(
-    () => createListItems(list.incidents).slice(0, maxItemCount),
-    [list.incidents, maxItemCount],
-  );
+  const items = useMemo(() => createListItems(list.incidents), [list.incidents]);
   const activeTag = feed.status === 'current' ? undefined : 'stale';
 
   const renderItem = useCallback(
@@ -53,7 +53,6 @@ export function ActiveIncidentList({
     [t, today, activeTag, openIncident],
   );
 
-  const List = isInSheet ? BottomSheetFlatList : FlatList;
   return (
     <List
       // Another state or filter starts at the top; a refresh keeps the scroll position.
@@ -64,12 +63,12 @@ export function ActiveIncidentList({
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={<ListNotices {...model} />}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={initialRowCount}
       windowSize={RENDER_WINDOW_SIZE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
-      refreshing={manualRefresh.isRefreshing}
-      onRefresh={HAS_PULL_TO_REFRESH ? manualRefresh.startRefresh : undefined}
+      refreshing={pullRefresh.isRefreshing}
+      onRefresh={HAS_PULL_TO_REFRESH ? pullRefresh.startRefresh : undefined}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { FilteredList } from '@/hooks/useListFilter';
+import type { FilteredList } from '@/hooks/map/useListFilter';
 import type { StateFeed } from '@/hooks/useStateFeed';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import { getDistrictName } from '@/utils/districts';
@@ -15,7 +15,7 @@ const MAX_SUMMARY_FONT_SCALE = 1.4;
 /** In a lower window, the state's name is left to its chip, which gives the map more room. */
 const MIN_HEIGHT_FOR_STATE_NAME = 640;
 
-export interface ListSummaryProps {
+interface ListSummaryProps {
   feed: StateFeed;
   list: FilteredList;
 }

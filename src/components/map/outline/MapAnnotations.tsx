@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DerivedValue } from 'react-native-reanimated';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { toScreenPoint, type Camera } from '@/utils/map/camera';
 import { containsPoint, createBounds, expandBounds } from '@/utils/map/geometry';
 import { layoutLabels } from '@/utils/map/labelLayout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import type { Camera } from '@/utils/map/camera';
 import type { Size } from '@/utils/map/geometry';
 import type { IncidentMapProps } from '../incidentMapProps';

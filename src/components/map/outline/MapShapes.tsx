@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { G } from 'react-native-svg';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { getDistrictColors } from '@/theme/mapColors';
 import type { Camera } from '@/utils/map/camera';
 import { listOtherStates, STATE_SHAPES, type Shape } from '@/utils/map/geography';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { isCoveredState, listDistricts, type StateShape } from '@/utils/map/geography';
 import { intersectsBounds, type Bounds } from '@/utils/map/geometry';
 import { DETAIL_RESOLUTION } from '@/utils/map/labelRequests';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import origin from '@/assets/geo/origin.json';
 import { AppText } from '@/components/ui/AppText';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 
 export function MapCredit({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();

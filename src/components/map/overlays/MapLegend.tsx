@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
-import { useMapPalette } from '@/hooks/useMapPalette';
+import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { RADIUS, SPACING } from '@/theme';
 import { getDistrictColors, type AreaColors } from '@/theme/mapColors';
 import type { DistrictLevel } from '@/utils/map/districtLevels';

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useMemo, useState } from 'react';
 import type { Incident, StateCode } from '@/services/api';
 import { applyListFilter, type ListFilter } from '@/utils/map/listFilter';
+import { useAndroidBack } from './useAndroidBack';
 
 export interface FilteredList {
   filter: ListFilter | null;
@@ -23,16 +22,7 @@ export function useListFilter(stateCode: StateCode, allIncidents: Incident[]): F
     setFilter(null);
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!filter || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setFilter(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [filter]),
-  );
+  useAndroidBack(filter !== null, () => setFilter(null));
 
   return useMemo(() => ({ filter, incidents, setFilter }), [filter, incidents]);
 }

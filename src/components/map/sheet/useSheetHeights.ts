@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '@/store/hooks';
 import { TAB_BAR_HEIGHT } from '@/theme';
-import type { StateFeed } from './useStateFeed';
+import type { StateFeed } from '@/hooks/useStateFeed';
 
 export const SHEET_INDEX = { collapsed: 0, resting: 1, expanded: 2 };
 

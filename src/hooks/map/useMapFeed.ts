@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { api, type StateCode } from '@/services/api';
 import { useAppDispatch } from '@/store/hooks';
-import { useStateFeed, type StateFeed } from './useStateFeed';
+import { useStateFeed, type StateFeed } from '@/hooks/useStateFeed';
 
 /** The feed of the Map screen, whose `refresh` also updates the counts of the other states. */
 export function useMapFeed(stateCode: StateCode): StateFeed {

@@ -1,30 +1,30 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { createContext, useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
-import { ClearFilterButton, ListSummary, type ListSummaryProps } from './ListSummary';
+import { ClearFilterButton, ListSummary } from '../list/ListSummary';
+import type { SheetProps } from './sheetProps';
+import { SHEET_INDEX } from './useSheetHeights';
 
 export const DEFAULT_HANDLE_HEIGHT = 60;
 
-interface SheetHandleProps extends ListSummaryProps, Pick<ViewProps, 'onLayout'> {
-  isExpanded: boolean;
-  onToggle: () => void;
-}
+export type SheetHandleProps = Pick<SheetProps, 'model' | 'index' | 'onIndexChange'> &
+  Pick<ViewProps, 'onLayout'>;
 
-/** The sheet takes its handle as a component type, so the handle's props arrive as context. */
-export const SheetHandleContext = createContext<SheetHandleProps | null>(null);
-
-/** The draggable top of the sheet. As a button, it moves the sheet without a drag. */
-export function SheetHandle(): ReactNode {
+/** The top of the sheet. As a button, it moves the sheet without a drag. */
+export function SheetHandle({
+  model: { feed, list },
+  index,
+  onIndexChange,
+  onLayout,
+}: SheetHandleProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const props = useContext(SheetHandleContext);
-  if (!props) throw new Error('SheetHandle requires a SheetHandleContext provider');
-  const { feed, list, isExpanded, onToggle, onLayout } = props;
+  const isExpanded = index === SHEET_INDEX.expanded;
   return (
     <View style={styles.handle} onLayout={onLayout}>
       <View style={styles.grabber} />
@@ -33,7 +33,7 @@ export function SheetHandle(): ReactNode {
         aria-expanded={isExpanded}
         accessibilityHint={t(isExpanded ? 'map.list.collapse' : 'map.list.expand')}
         style={styles.toggle}
-        onPress={onToggle}
+        onPress={() => onIndexChange(isExpanded ? SHEET_INDEX.resting : SHEET_INDEX.expanded)}
       >
         <ListSummary feed={feed} list={list} />
         {!list.filter && <Icon icon={isExpanded ? ChevronDown : ChevronUp} />}

@@ -8,7 +8,7 @@ import { isCoveredState, type AustrianStateCode } from '@/utils/map/geography';
 import type { Bounds } from '@/utils/map/geometry';
 import { getFilteredDistrictId, type ListFilter } from '@/utils/map/listFilter';
 import { getClusterBounds, getSingleIncident, type MapMarker } from '@/utils/map/markers';
-import { useOpenIncident } from './useOpenIncident';
+import { useOpenIncident } from '@/hooks/useOpenIncident';
 import { useStateSwitchAction } from './useStateSwitchAction';
 
 function createClusterFilter({ district, incidents }: MapMarker): ListFilter {

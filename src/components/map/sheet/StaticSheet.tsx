@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActiveIncidentList } from '../list/ActiveIncidentList';
+import { SheetHandle } from './SheetHandle';
+import type { SheetProps } from './sheetProps';
+import { SHEET_TOP_MARGIN, SheetSurface } from './SheetSurface';
+import { SHEET_INDEX } from './useSheetHeights';
+
+/** More rows than the resting sheet shows would only delay the first. */
+const INITIAL_ROW_COUNT = 3;
+
+/** Shows the list in the first frame: it needs no measurement and no gesture or animation library. */
+export function StaticSheet({
+  model,
+  index,
+  heights,
+  topInset,
+  onIndexChange,
+  onHandleLayout,
+}: SheetProps): ReactNode {
+  const extent =
+    index === SHEET_INDEX.expanded
+      ? { top: topInset + SHEET_TOP_MARGIN }
+      : { height: heights.resting };
+  return (
+    <SheetSurface testID="static-sheet" style={[styles.sheet, extent]}>
+      <SheetHandle
+        model={model}
+        index={index}
+        onIndexChange={onIndexChange}
+        onLayout={onHandleLayout}
+      />
+      <ActiveIncidentList {...model} initialRowCount={INITIAL_ROW_COUNT} />
+    </SheetSurface>
+  );
+}
+
+const styles = StyleSheet.create({ sheet: { position: 'absolute', left: 0, right: 0, bottom: 0 } });

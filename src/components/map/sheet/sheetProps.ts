@@ -1,0 +1,20 @@
+import type { ViewProps } from 'react-native';
+import type { MapScreenModel } from '../mapScreenModel';
+import type { SheetHeights } from './useSheetHeights';
+
+/** The props of both the static and the draggable sheet. */
+export interface SheetProps {
+  model: MapScreenModel;
+  /** The nearest snap point, a value of `SHEET_INDEX`. */
+  index: number;
+  heights: SheetHeights;
+  /** Height of the feed's status bar, below which the expanded sheet ends. */
+  topInset: number;
+  onIndexChange: (index: number) => void;
+  onHandleLayout: ViewProps['onLayout'];
+}
+
+export interface DraggableSheetProps extends SheetProps {
+  /** False while the static sheet shows the handle and the list. */
+  hasContent: boolean;
+}
