@@ -1,7 +1,7 @@
 import type { Department } from '../departments/schemas.js';
 import { resolveSettlement } from '../geo/settlements.js';
 import { SOURCE_ADAPTERS } from '../sources/adapters.js';
-import { deduplicateDepartments } from '../sources/shared/departments.js';
+import { deduplicateDepartments } from '../sources/common/departments.js';
 import { SourceError } from '../sources/sourceError.js';
 import { STATE_CODES, STATES, type StateCode } from '../states/states.js';
 import { foldName } from '../text/names.js';

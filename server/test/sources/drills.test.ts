@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { detectDrill } from '../../src/sources/shared/drills.js';
+import { detectDrill } from '../../src/sources/common/drills.js';
 
 test.each([
   'Übung',

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { getDistrictIds } from '../../src/geo/districts.js';
 import { GAZETTEER } from '../../src/geo/gazetteer.js';
-import { resolveLocation } from '../../src/sources/shared/location.js';
+import { resolveLocation } from '../../src/sources/common/location.js';
 import { STATE_CODES } from '../../src/states/states.js';
 
 describe('a whole name', () => {

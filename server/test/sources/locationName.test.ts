@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { classifyLocationName } from '../../src/sources/shared/locationName.js';
+import { classifyLocationName } from '../../src/sources/common/locationName.js';
 
 test.each([
   'FR Linz',

@@ -1,5 +1,5 @@
 import type { SourceAdapter } from '../adapter.js';
-import { createNamedDepartment } from '../shared/departments.js';
+import { createNamedDepartment } from '../common/departments.js';
 import { parseFeed } from './parseFeed.js';
 
 export const burgenlandAdapter: SourceAdapter = {

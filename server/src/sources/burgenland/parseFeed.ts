@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import type { Feed, ReportedIncident } from '../adapter.js';
-import { createNamedDepartment, deduplicateDepartments } from '../shared/departments.js';
-import { detectDrill } from '../shared/drills.js';
+import { createNamedDepartment, deduplicateDepartments } from '../common/departments.js';
+import { detectDrill } from '../common/drills.js';
 import {
   optionalCode,
   optionalFlag,
   optionalNumber,
   optionalText,
   textList,
-} from '../shared/fields.js';
-import { listDistrictIds, resolveLocation } from '../shared/location.js';
-import { mergeRepeatedIds } from '../shared/mergeRepeatedIds.js';
-import { createPlausibleInstant } from '../shared/publishedTime.js';
-import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
-import { DEFAULT_LABEL, findTypeRule } from '../shared/typeRules.js';
+} from '../common/fields.js';
+import { listDistrictIds, resolveLocation } from '../common/location.js';
+import { mergeRepeatedIds } from '../common/mergeRepeatedIds.js';
+import { createPlausibleInstant } from '../common/publishedTime.js';
+import { parseEnvelope, parseRows, type WarningReporter } from '../common/rows.js';
+import { DEFAULT_LABEL, findTypeRule } from '../common/typeRules.js';
 import { SourceError } from '../sourceError.js';
 import { AREA_DISTRICT_IDS } from './districts.js';
 import { TYPE_RULES } from './typeRules.js';

@@ -1,4 +1,4 @@
-import type { TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../common/typeRules.js';
 
 /** The digit is a severity and implies no scenario: T2 and T3 do not prove a rescue. */
 export const TYPE_RULES: TypeRule[] = [

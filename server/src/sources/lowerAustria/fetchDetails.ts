@@ -3,7 +3,7 @@ import type { StoredIncident } from '../../db/schema/incidents.js';
 import type { Department } from '../../departments/schemas.js';
 import type { DetailContext, Feed } from '../adapter.js';
 import { requestSourceBody } from '../request.js';
-import { getAlarmSortKey } from '../shared/publishedTime.js';
+import { getAlarmSortKey } from '../common/publishedTime.js';
 import { SourceError } from '../sourceError.js';
 import { parseDetail } from './departments.js';
 import type { LowerAustriaIncident } from './parseFeed.js';

@@ -1,4 +1,4 @@
-import type { TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../common/typeRules.js';
 
 const RESCUE = /rettung|personensuche|person in notlage|eingekl/i;
 

@@ -1,7 +1,7 @@
 import type { Department } from '../../departments/schemas.js';
 import { stripDepartmentPrefix } from '../../text/names.js';
 import type { DirectoryEntry } from '../adapter.js';
-import { createDepartment, requireNumber } from '../shared/departments.js';
+import { createDepartment, requireNumber } from '../common/departments.js';
 
 /** Restores the leading zeros that a JSON number or a spreadsheet drops. */
 export function normalizeNumber(number: string): string {

@@ -2,17 +2,17 @@ import { z } from 'zod';
 import { createSlug } from '../../text/names.js';
 import { parseViennaDate } from '../../time/vienna.js';
 import type { Feed, IncidentClassification, ReportedIncident } from '../adapter.js';
-import { detectDrill } from '../shared/drills.js';
+import { detectDrill } from '../common/drills.js';
 import {
   optionalCode,
   optionalPointGeometry,
   optionalText,
   requiredText,
-} from '../shared/fields.js';
-import { createLocation, validatePoint, type Point } from '../shared/location.js';
-import { createPlausibleInstant } from '../shared/publishedTime.js';
-import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
-import { findTypeRule } from '../shared/typeRules.js';
+} from '../common/fields.js';
+import { createLocation, validatePoint, type Point } from '../common/location.js';
+import { createPlausibleInstant } from '../common/publishedTime.js';
+import { parseEnvelope, parseRows, type WarningReporter } from '../common/rows.js';
+import { findTypeRule } from '../common/typeRules.js';
 import { SourceError } from '../sourceError.js';
 import { normalizeNumber, parseDepartment } from './departments.js';
 import { AREA_DISTRICT_IDS } from './districts.js';

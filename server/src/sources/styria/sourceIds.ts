@@ -1,5 +1,5 @@
 import type { ReportedIncident } from '../adapter.js';
-import { groupBy } from '../shared/groupBy.js';
+import { groupBy } from '../common/groupBy.js';
 
 // The source has no incident ids. A source id is a key made of the row's constant fields, plus an
 // occurrence index that distinguishes incidents with equal keys: "<key>#<index>".

@@ -1,4 +1,4 @@
-import type { TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../common/typeRules.js';
 
 /** The number in a code is a catalog index, not a severity. A suffix letter has no effect. */
 export const TYPE_RULES: TypeRule[] = [

@@ -1,6 +1,6 @@
 import type { Department } from '../../departments/schemas.js';
 import type { DirectoryEntry } from '../adapter.js';
-import { createDepartment } from '../shared/departments.js';
+import { createDepartment } from '../common/departments.js';
 
 /** Call sign and alerting channels. In "St. Florian" the word belongs to the name. */
 const RESOURCE_SUFFIXES =

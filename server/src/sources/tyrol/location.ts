@@ -1,7 +1,7 @@
 import { getDistrictIds, getDistrictName } from '../../geo/districts.js';
 import { foldName } from '../../text/names.js';
 import type { IncidentLocation } from '../adapter.js';
-import { createLocation, resolveLocation } from '../shared/location.js';
+import { createLocation, resolveLocation } from '../common/location.js';
 
 /** By the folded form of a `CITY` that names only a district. */
 const DISTRICT_IDS = new Map(

@@ -1,4 +1,4 @@
-import type { TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../common/typeRules.js';
 
 /** By the last segment of `NAMEEVENTTYPE`. This project defines the labels. */
 export const TYPE_RULES: TypeRule[] = [

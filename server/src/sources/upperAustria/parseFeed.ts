@@ -7,8 +7,8 @@ import type {
   IncidentLocation,
   ReportedIncident,
 } from '../adapter.js';
-import { deduplicateDepartments } from '../shared/departments.js';
-import { detectDrill } from '../shared/drills.js';
+import { deduplicateDepartments } from '../common/departments.js';
+import { detectDrill } from '../common/drills.js';
 import {
   createListSchema,
   createOptionalObjectSchema,
@@ -17,13 +17,13 @@ import {
   optionalNumber,
   optionalText,
   requiredText,
-} from '../shared/fields.js';
-import { createLocation, validatePoint } from '../shared/location.js';
-import { classifyLocationName } from '../shared/locationName.js';
-import { mergeRepeatedIds } from '../shared/mergeRepeatedIds.js';
-import { createPlausibleInstant } from '../shared/publishedTime.js';
-import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
-import { findTypeRule } from '../shared/typeRules.js';
+} from '../common/fields.js';
+import { createLocation, validatePoint } from '../common/location.js';
+import { classifyLocationName } from '../common/locationName.js';
+import { mergeRepeatedIds } from '../common/mergeRepeatedIds.js';
+import { createPlausibleInstant } from '../common/publishedTime.js';
+import { parseEnvelope, parseRows, type WarningReporter } from '../common/rows.js';
+import { findTypeRule } from '../common/typeRules.js';
 import { SourceError } from '../sourceError.js';
 import { parseDepartment } from './departments.js';
 import { getDistrictId } from './districts.js';

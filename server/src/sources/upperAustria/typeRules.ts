@@ -1,4 +1,4 @@
-import type { TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../common/typeRules.js';
 
 /** `code` is `einsatztyp.id`, `text` is `einsatzsubtyp.id` and `category` is `einsatzart`. */
 export const TYPE_RULES: TypeRule[] = [

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { getDistrictIds } from '../../geo/districts.js';
 import type { Feed, IncidentLocation, ReportedIncident } from '../adapter.js';
-import { createNamedDepartment, deduplicateDepartments } from '../shared/departments.js';
-import { detectDrill } from '../shared/drills.js';
+import { createNamedDepartment, deduplicateDepartments } from '../common/departments.js';
+import { detectDrill } from '../common/drills.js';
 import {
   optionalCode,
   optionalFlag,
@@ -10,12 +10,12 @@ import {
   optionalText,
   requiredText,
   textList,
-} from '../shared/fields.js';
-import { listDistrictIds, resolveLocation, validatePoint } from '../shared/location.js';
-import { mergeRepeatedIds } from '../shared/mergeRepeatedIds.js';
-import { createPlausibleInstant } from '../shared/publishedTime.js';
-import { parseEnvelope, parseRows, type WarningReporter } from '../shared/rows.js';
-import { findTypeRule } from '../shared/typeRules.js';
+} from '../common/fields.js';
+import { listDistrictIds, resolveLocation, validatePoint } from '../common/location.js';
+import { mergeRepeatedIds } from '../common/mergeRepeatedIds.js';
+import { createPlausibleInstant } from '../common/publishedTime.js';
+import { parseEnvelope, parseRows, type WarningReporter } from '../common/rows.js';
+import { findTypeRule } from '../common/typeRules.js';
 import { SourceError } from '../sourceError.js';
 import { TYPE_RULES } from './typeRules.js';
 

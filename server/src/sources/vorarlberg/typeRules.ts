@@ -1,4 +1,4 @@
-import type { TypeRule } from '../shared/typeRules.js';
+import type { TypeRule } from '../common/typeRules.js';
 
 /** The state's alarm keywords since February 2021. Numbers above 4 are not severities. */
 export const TYPE_RULES: TypeRule[] = [
