@@ -9,6 +9,7 @@ import { listMapLabels } from '@/utils/map/labelRequests';
 import { listLineBreaks } from '@/utils/map/labelText';
 import { createMapContent } from '@/utils/map/mapContent';
 import { createMarkers, getClusterBounds } from '@/utils/map/markers';
+import { AUSTRIA_BOUNDS } from '@/utils/map/projection';
 import { buildIncident } from '../../dev/apiStandIn/sampleData';
 import { BAD_VOESLAU, BADEN, NO_COORDINATES, spreadIncidents, ZWETTL } from './support/fixtures';
 import { projectLocation } from './support/queries';
@@ -71,6 +72,18 @@ test("a district's label has its name and count", () => {
   expect(layoutAnnotations('NO', [ZWETTL]).texts).toContain('Zwettl · 1');
 });
 
+describe('a district too small for its name', () => {
+  test('has no count beside the marker that shows it', () => {
+    expect(layoutAnnotations('NO', [BADEN], AUSTRIA_BOUNDS).texts).not.toContain('1');
+  });
+
+  test('has the count of its incidents without a marker', () => {
+    const { texts } = layoutAnnotations('NO', [{ ...BADEN, ...NO_COORDINATES }], AUSTRIA_BOUNDS);
+
+    expect(texts).toContain('1');
+  });
+});
+
 test('an uncovered state is labeled as such', () => {
   expect(layoutAnnotations('ST', []).texts).toContain('CARINTHIA not covered');
 });
@@ -93,7 +106,7 @@ describe('a crowded district', () => {
     ]);
   });
 
-  test('falls apart into its located incidents when its cluster is opened', () => {
+  test('splits into its located incidents when its cluster is opened', () => {
     const [cluster] = layoutAnnotations('NO', incidents).markers;
 
     const { markers } = layoutAnnotations('NO', incidents, getClusterBounds(cluster));

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SHEET_INDEX } from '@/components/map/sheet/useSheetHeights';
+import { SPACING } from '@/theme';
 import { pressButton, pressElement } from '../support/launchApp';
 import { SHEET_LAYOUT } from '../support/mocks/bottomSheet';
 import { dragSheet, pressAndroidBack, tapDistrict } from './support/actions';
@@ -49,6 +50,15 @@ test('tapping a district raises the collapsed sheet', async () => {
   await tapDistrict(BADEN);
 
   expect(screen.getByTestId('bottom-sheet').props.animatedIndex.get()).toBe(SHEET_INDEX.resting);
+});
+
+test('with large text, the expanded sheet takes the room of the status bar', async () => {
+  await openMap([BADEN], { window: { fontScale: 2 } });
+
+  await dragSheet('expanded');
+
+  expect(screen.queryByText(/^Last updated/)).toBeNull();
+  expect(screen.getByTestId('bottom-sheet')).toHaveProp('topInset', SPACING.xs);
 });
 
 if (Platform.OS === 'android') {

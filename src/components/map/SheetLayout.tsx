@@ -1,7 +1,9 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMapPalette } from '@/hooks/map/useMapPalette';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLayoutHeight } from '@/hooks/useLayoutSize';
+import { SPACING } from '@/theme';
 import { LazyMapWithSheet } from './lazyMapViews';
 import type { MapScreenModel } from './mapScreenModel';
 import { FeedStatusBar, MIN_STATUS_BAR_HEIGHT } from './overlays/FeedStatusBar';
@@ -18,7 +20,11 @@ export const SheetLayout = memo(function SheetLayout(model: MapScreenModel): Rea
   const heights = useSheetHeights(feed, handleHeight, topInset);
   const [index, setIndex] = useState(SHEET_INDEX.resting);
   const [isDraggable, setIsDraggable] = useState(false);
-  const sheetProps = { model, index, heights, topInset, onHandleLayout };
+  // With large text, the list also needs the status bar's room. Its title repeats the status.
+  const canCoverStatusBar = useHasLargeText();
+  const isStatusBarCovered = canCoverStatusBar && index === SHEET_INDEX.expanded;
+  const expandedTop = (canCoverStatusBar ? 0 : topInset) + SPACING.xs;
+  const sheetProps = { model, index, heights, expandedTop, onHandleLayout };
 
   const handleDraggableIndexChange = useCallback((nearestIndex: number) => {
     setIndex(nearestIndex);
@@ -27,9 +33,12 @@ export const SheetLayout = memo(function SheetLayout(model: MapScreenModel): Rea
 
   return (
     <View style={[styles.layout, { backgroundColor: background }]}>
-      <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
+      {!isStatusBarCovered && (
+        <FeedStatusBar feed={feed} manualRefresh={manualRefresh} onLayout={measureStatusBar} />
+      )}
       <LazyMapWithSheet
         {...sheetProps}
+        topInset={topInset}
         hasContent={isDraggable}
         onIndexChange={handleDraggableIndexChange}
       />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/fontScale';
 import type { StateActivity } from '@/hooks/useStateActivities';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { STATUS_ICONS } from './statusIcons';
@@ -26,7 +27,11 @@ export function ActivityBadge({ status, incidentCount }: StateActivity): ReactNo
 
   return (
     <View style={styles.badge}>
-      <AppText variant="captionBold" color={incidentCount > 0 ? 'active' : 'secondaryText'}>
+      <AppText
+        variant="captionBold"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        color={incidentCount > 0 ? 'active' : 'secondaryText'}
+      >
         {incidentCount}
       </AppText>
     </View>
@@ -46,6 +51,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.background,
   },
-
   failure: { backgroundColor: palette.warningContainer },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/fontScale';
 import { STATE_CODES } from '@/constants/states';
 import type { StateActivity } from '@/hooks/useStateActivities';
 import type { StateCode } from '@/services/api';
@@ -61,6 +62,7 @@ export function StateChips({
                 <View style={[styles.chip, isSelected && styles.selectedChip]}>
                   <AppText
                     variant="label"
+                    maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
                     color={isSelected ? 'background' : 'text'}
                     style={styles.label}
                   >

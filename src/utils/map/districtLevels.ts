@@ -1,10 +1,8 @@
+import { STATES } from '@/constants/states';
 import type { Incident } from '@/services/api';
 import type { FeedStatus } from '../feedStatus';
 
 const MIN_COUNT_FOR_MANY = 3;
-
-/** Linz and Graz, whose professional brigades do not report to their state's source. */
-const OMITTED_DISTRICT_IDS = ['401', '601'];
 
 export type DistrictLevel =
   /** The source is current and reports no incident. */
@@ -17,7 +15,7 @@ export type DistrictLevel =
   | 'unknown';
 
 export function isOmittedBySource(districtId: string | null): boolean {
-  return districtId !== null && OMITTED_DISTRICT_IDS.includes(districtId);
+  return Object.values(STATES).some(({ omittedDistrictId }) => omittedDistrictId === districtId);
 }
 
 export function getDistrictLevel(

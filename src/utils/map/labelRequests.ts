@@ -11,7 +11,7 @@ import {
 import type { LabelOption, LabelRequest } from './labelLayout';
 import { abbreviateName, listLineBreaks } from './labelText';
 import type { DistrictSummary, MapContent } from './mapContent';
-import type { MapMarker } from './markers';
+import { getIncidentPoint, type MapMarker } from './markers';
 import { UNITS_PER_KILOMETER } from './projection';
 
 // In map units per pixel: towns appear below the first, and names grow below the first two.
@@ -33,7 +33,10 @@ function getDistrictFontSize(resolution: number): number {
   return resolution < MEDIUM_RESOLUTION ? 12 : 9.5;
 }
 
-/** The name, with the count unless a cluster beside it shows that; failing that, the count alone. */
+/**
+ * The name, with the count unless a cluster beside it shows that. Where no name fits, the count
+ * stands alone only if markers do not show all of it, because it reads as further incidents.
+ */
 function listDistrictOptions(
   { district, incidents }: DistrictSummary,
   markers: MapMarker[],
@@ -60,7 +63,7 @@ function listDistrictOptions(
     const besideCluster = { anchors: [cluster.point], gap: MARKER_GAP };
     return [...nameOptions.map((option) => ({ ...option, ...besideCluster })), ...nameOptions];
   }
-  if (count === null) return nameOptions;
+  if (count === null || incidents.every(getIncidentPoint)) return nameOptions;
   // Near a border, a count without a name could belong to either district.
   const centralAnchors = anchors.slice(0, Math.ceil(anchors.length * CENTRAL_FRACTION));
   const countText = { lines: [count], fontSize: fontSize + 2, isBold };

@@ -43,7 +43,7 @@ export function getSingleIncident({ incidents }: MapMarker): Incident | undefine
   return incidents.length === 1 ? incidents[0] : undefined;
 }
 
-/** The area in which a cluster falls apart. Null if its incidents share one point. */
+/** The area in which a cluster splits into markers. Null if its incidents share one point. */
 export function getClusterBounds({ district, incidents }: MapMarker): Bounds | null {
   const bounds = district?.bounds ?? getBounds(listIncidentPoints(incidents));
   const { width, height } = getSize(bounds);
@@ -98,8 +98,9 @@ export function createMarkers(
   const spacing = incidents.length < BUSY_INCIDENT_COUNT ? MARKER_SPACING : BUSY_MARKER_SPACING;
 
   const grid = new PointGrid<MapMarker>(MARKER_SPACING * resolution);
-  for (const marker of clusterByDistance(otherIncidents, spacing * resolution))
+  for (const marker of clusterByDistance(otherIncidents, spacing * resolution)) {
     grid.addItem(marker);
+  }
   for (const summary of crowdedDistricts) addDistrictCluster(grid, summary);
   return grid.items;
 }

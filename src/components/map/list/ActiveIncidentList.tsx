@@ -67,6 +67,7 @@ export function ActiveIncidentList({
       windowSize={RENDER_WINDOW_SIZE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
+      // On Android, the sheet's list ignores `refreshControl`.
       refreshing={pullRefresh.isRefreshing}
       onRefresh={HAS_PULL_TO_REFRESH ? pullRefresh.startRefresh : undefined}
     />

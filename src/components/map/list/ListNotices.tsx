@@ -24,12 +24,11 @@ export function ListNotices({ feed, list, manualRefresh }: MapScreenModel): Reac
       {notices.map((notice) => (
         <View key={notice} style={[styles.block, styles.notice]}>
           <Icon icon={status === 'current' ? Info : STATUS_ICONS[status]} />
-          <AppText variant="small" style={styles.text}>
+          <AppText variant="caption" style={styles.text}>
             {notice}
           </AppText>
         </View>
       ))}
-      <IntroductionCard style={styles.block} />
       {status === 'unavailable' && (
         <Button
           label={t(manualRefresh.isRefreshing ? 'common.loading' : 'common.retry')}
@@ -37,6 +36,7 @@ export function ListNotices({ feed, list, manualRefresh }: MapScreenModel): Reac
           onPress={manualRefresh.startRefresh}
         />
       )}
+      <IntroductionCard style={styles.block} />
       {status === 'loading' && <ListSkeleton />}
     </View>
   );
@@ -53,5 +53,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.card,
   },
-  text: { flex: 1 },
+  text: { flex: 1, lineHeight: 17 },
 }));

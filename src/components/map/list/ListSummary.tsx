@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/fontScale';
 import type { FilteredList } from '@/hooks/map/useListFilter';
 import type { StateFeed } from '@/hooks/useStateFeed';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
@@ -11,7 +12,6 @@ import { getDistrictName } from '@/utils/districts';
 import { getFilteredDistrictId } from '@/utils/map/listFilter';
 import { formatIncidentCount } from '@/utils/map/statusTexts';
 
-const MAX_SUMMARY_FONT_SCALE = 1.4;
 /** In a lower window, the state's name is left to its chip, which gives the map more room. */
 const MIN_HEIGHT_FOR_STATE_NAME = 640;
 
@@ -34,19 +34,22 @@ export function ListSummary({ feed, list: { filter, incidents } }: ListSummaryPr
   }
 
   const hasProblem = status !== 'current' && status !== 'loading';
-  const hasSubtitle = hasProblem || filter !== null || windowHeight >= MIN_HEIGHT_FOR_STATE_NAME;
+  const showsScope = filter !== null || windowHeight >= MIN_HEIGHT_FOR_STATE_NAME;
+  const subtitle = [showsScope && formatScope(), hasProblem && t(`map.status.${status}`)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View testID="list-summary" style={styles.summary}>
-      <AppText variant="heading" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
+      <AppText variant="heading" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
         {formatIncidentCount(t, incidents.length, status, districtId)}
       </AppText>
-      {hasSubtitle && (
+      {subtitle !== '' && (
         <AppText
           variant="caption"
           color={hasProblem ? 'warning' : 'secondaryText'}
-          maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
-          {hasProblem ? `${formatScope()} · ${t(`map.status.${status}`)}` : formatScope()}
+          {subtitle}
         </AppText>
       )}
     </View>

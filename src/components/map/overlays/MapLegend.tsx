@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/fontScale';
 import { useMapPalette } from '@/hooks/map/useMapPalette';
 import { RADIUS, SPACING } from '@/theme';
 import { getDistrictColors, type AreaColors } from '@/theme/mapColors';
@@ -48,7 +49,11 @@ export const MapLegend = memo(function MapLegend({ content }: { content: MapCont
             outline={level === 'none' ? palette.noData.outline : undefined}
             {...getDistrictColors(palette, level, content.status)}
           />
-          <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.label}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            style={styles.label}
+          >
             {t(`map.legend.${level}`)}
           </AppText>
         </View>

@@ -10,7 +10,7 @@ import { ActiveIncidentList } from '../list/ActiveIncidentList';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetHandle, type SheetHandleProps } from './SheetHandle';
 import type { DraggableSheetProps } from './sheetProps';
-import { SHEET_TOP_MARGIN, SheetSurface } from './SheetSurface';
+import { SheetSurface } from './SheetSurface';
 import type { SheetControl } from './useSheetControl';
 import { useSheetGestureHandlers } from './useSheetGestureHandlers';
 import { SHEET_INDEX } from './useSheetHeights';
@@ -35,7 +35,7 @@ export function DraggableSheet({
   model,
   index,
   heights: { collapsed, resting },
-  topInset,
+  expandedTop,
   hasContent,
   control: { snapToIndex, sheetProps },
   onHandleLayout,
@@ -59,7 +59,7 @@ export function DraggableSheet({
         {...sheetProps}
         index={initialIndex}
         snapPoints={snapPoints}
-        topInset={topInset + SHEET_TOP_MARGIN}
+        topInset={expandedTop}
         containerStyle={styles.container}
         animationConfigs={isMounting ? MOUNT_ANIMATION : undefined}
         enableDynamicSizing={false}

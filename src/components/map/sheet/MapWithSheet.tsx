@@ -3,15 +3,18 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, type FocusEvent } from 'react-native';
 import { useAndroidBack } from '@/hooks/map/useAndroidBack';
 import { isKeyboardFocus } from '../desktopInput';
+import type { MapFrame } from '../MapArea';
 import { MapPane } from '../MapPane';
 import { DraggableSheet } from './DraggableSheet';
 import type { DraggableSheetProps } from './sheetProps';
 import { useSheetControl } from './useSheetControl';
 import { SHEET_INDEX } from './useSheetHeights';
 
+type MapWithSheetProps = DraggableSheetProps & Pick<MapFrame, 'topInset'>;
+
 /** The map under the draggable sheet, which returns to rest when it hides what the user needs. */
-export function MapWithSheet(props: DraggableSheetProps): ReactNode {
-  const { model, index, heights, topInset, onIndexChange } = props;
+export function MapWithSheet({ topInset, ...sheetProps }: MapWithSheetProps): ReactNode {
+  const { model, index, heights, onIndexChange } = sheetProps;
   const { feed, list } = model;
   const control = useSheetControl(onIndexChange);
   const isFocused = useIsFocused();
@@ -41,7 +44,7 @@ export function MapWithSheet(props: DraggableSheetProps): ReactNode {
       list={list}
       topInset={topInset}
       bottomInset={isCollapsed ? heights.collapsed : heights.resting}
-      sheet={isSheetMounted && <DraggableSheet {...props} control={control} />}
+      sheet={isSheetMounted && <DraggableSheet {...sheetProps} control={control} />}
       isMapCovered={isExpanded}
       onMapFocus={revealFocusedMap}
     />

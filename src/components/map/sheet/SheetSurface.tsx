@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createThemedStyles, SPACING } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
-/** Distance of the expanded sheet from the feed's status bar. */
-export const SHEET_TOP_MARGIN = SPACING.xs;
 const CORNER_RADIUS = 18;
 
 export function SheetSurface({ style, ...viewProps }: ViewProps): ReactNode {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ActiveIncidentList } from '../list/ActiveIncidentList';
 import { SheetHandle } from './SheetHandle';
 import type { SheetProps } from './sheetProps';
-import { SHEET_TOP_MARGIN, SheetSurface } from './SheetSurface';
+import { SheetSurface } from './SheetSurface';
 import { SHEET_INDEX } from './useSheetHeights';
 
 /** More rows than the resting sheet shows would only delay the first. */
@@ -14,14 +14,12 @@ export function StaticSheet({
   model,
   index,
   heights,
-  topInset,
+  expandedTop,
   onIndexChange,
   onHandleLayout,
 }: SheetProps): ReactNode {
   const extent =
-    index === SHEET_INDEX.expanded
-      ? { top: topInset + SHEET_TOP_MARGIN }
-      : { height: heights.resting };
+    index === SHEET_INDEX.expanded ? { top: expandedTop } : { height: heights.resting };
   return (
     <SheetSurface testID="static-sheet" style={[styles.sheet, extent]}>
       <SheetHandle

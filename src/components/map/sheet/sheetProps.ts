@@ -8,8 +8,8 @@ export interface SheetProps {
   /** The nearest snap point, a value of `SHEET_INDEX`. */
   index: number;
   heights: SheetHeights;
-  /** Height of the feed's status bar, below which the expanded sheet ends. */
-  topInset: number;
+  /** Distance of the expanded sheet from the top of the map. */
+  expandedTop: number;
   onIndexChange: (index: number) => void;
   onHandleLayout: ViewProps['onLayout'];
 }

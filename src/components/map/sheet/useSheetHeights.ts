@@ -9,7 +9,8 @@ export const SHEET_INDEX = { collapsed: 0, resting: 1, expanded: 2 };
 // Estimates for the narrowest phone, so that the sheet need not wait for a layout.
 const CHIPS_AND_FOOTER_HEIGHT = 98;
 const ROW_HEIGHT = 71;
-const NOTICE_HEIGHT = 96;
+const NOTICE_HEIGHT = 84;
+const RETRY_BUTTON_HEIGHT = 48;
 const INTRODUCTION_HEIGHT = 104;
 
 const MIN_RESTING_FRACTION = 0.3;
@@ -36,7 +37,9 @@ export function useSheetHeights(
   const barsHeight = TAB_BAR_HEIGHT + CHIPS_AND_FOOTER_HEIGHT * fontScale;
   const availableHeight = height - insets.top - insets.bottom - barsHeight - statusBarHeight;
   const headerHeight =
-    (hasIntroduction ? INTRODUCTION_HEIGHT : 0) + (hasNotice ? NOTICE_HEIGHT : 0);
+    (hasIntroduction ? INTRODUCTION_HEIGHT : 0) +
+    (hasNotice ? NOTICE_HEIGHT : 0) +
+    (status === 'unavailable' ? RETRY_BUTTON_HEIGHT : 0);
   const preferredHeight = Math.max(
     handleHeight + Math.max(headerHeight, ROW_HEIGHT) * fontScale,
     availableHeight * MIN_RESTING_FRACTION,
