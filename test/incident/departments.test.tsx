@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiStandIn } from '../../dev/apiStandIn/ApiStandIn';
 import { SAMPLE_DEPARTMENTS } from '../../dev/apiStandIn/sampleData';
+import { setSwitch } from '../departments/departmentScreens';
 import { pressButton } from '../support/launchApp';
 import { openIncident } from './openIncident';
 
@@ -38,7 +39,7 @@ test('departments with distinct names cause no request', async () => {
 test('a favorite is marked among the departments', async () => {
   await openIncident();
   await pressButton('Baden-Stadt');
-  fireEvent(screen.getByRole('switch', { name: 'Favorite' }), 'valueChange', true);
+  await setSwitch('Favorite', true);
 
   await pressButton('Back');
 
