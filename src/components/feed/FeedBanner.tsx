@@ -53,11 +53,18 @@ function getBannerText(t: TFunction, status: FeedStatus, time: string | null): B
 interface FeedBannerProps {
   status: FeedStatus;
   lastOkAt: string | null;
+  /** Limits text scaling where the banner covers other content. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** States how old the displayed data is, and why it is not current. */
-export function FeedBanner({ status, lastOkAt, style }: FeedBannerProps): ReactNode {
+export function FeedBanner({
+  status,
+  lastOkAt,
+  maxFontSizeMultiplier,
+  style,
+}: FeedBannerProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const today = useToday();
@@ -76,12 +83,16 @@ export function FeedBanner({ status, lastOkAt, style }: FeedBannerProps): ReactN
       <Icon icon={icon} size={16} color={label} />
       <View style={styles.text}>
         {problem !== undefined && (
-          <AppText variant="captionBold" color={label}>
+          <AppText
+            variant="captionBold"
+            color={label}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
             {problem}
           </AppText>
         )}
         {detail !== undefined && (
-          <AppText variant="caption" color={label}>
+          <AppText variant="caption" color={label} maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {detail}
           </AppText>
         )}
