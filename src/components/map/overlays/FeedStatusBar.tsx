@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FeedBanner } from '@/components/feed/FeedBanner';
 import { RefreshButton } from '@/components/ui/RefreshButton';
 import { ShareButton } from '@/components/ui/ShareButton';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/fontScale';
 import type { ManualRefresh } from '@/hooks/useManualRefresh';
 import type { StateFeed } from '@/hooks/useStateFeed';
 import { TOUCH_TARGET_SIZE } from '@/theme';
@@ -21,7 +22,12 @@ export function FeedStatusBar({ feed, manualRefresh, onLayout }: FeedStatusBarPr
   const { t } = useTranslation();
   return (
     <View style={styles.bar} onLayout={onLayout}>
-      <FeedBanner status={feed.status} lastOkAt={feed.lastOkAt} style={styles.banner} />
+      <FeedBanner
+        status={feed.status}
+        lastOkAt={feed.lastOkAt}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        style={styles.banner}
+      />
       <OverlaySurface style={styles.actions}>
         <RefreshButton {...manualRefresh} />
         <ShareButton
