@@ -18,10 +18,12 @@ export function StaticSheet({
   onIndexChange,
   onHandleLayout,
 }: SheetProps): ReactNode {
-  const extent =
-    index === SHEET_INDEX.expanded ? { top: expandedTop } : { height: heights.resting };
+  const style =
+    index === SHEET_INDEX.expanded
+      ? [StyleSheet.absoluteFill, { top: expandedTop }]
+      : [styles.resting, { height: heights.resting }];
   return (
-    <SheetSurface testID="static-sheet" style={[styles.sheet, extent]}>
+    <SheetSurface testID="static-sheet" style={style}>
       <SheetHandle
         model={model}
         index={index}
@@ -33,4 +35,4 @@ export function StaticSheet({
   );
 }
 
-const styles = StyleSheet.create({ sheet: { position: 'absolute', left: 0, right: 0, bottom: 0 } });
+const styles = StyleSheet.create({ resting: { marginTop: 'auto' } });
