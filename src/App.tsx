@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from '@/components/AppThemeProvider';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -44,20 +43,18 @@ export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <StoreProvider>
-            <LanguageProvider>
-              <AppThemeProvider>
-                <PlatformAppearance />
-                <ToastProvider>
-                  {(areFontsLoaded || fontError !== null) && <AppContent />}
-                </ToastProvider>
-              </AppThemeProvider>
-            </LanguageProvider>
-          </StoreProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StoreProvider>
+          <LanguageProvider>
+            <AppThemeProvider>
+              <PlatformAppearance />
+              <ToastProvider>
+                {(areFontsLoaded || fontError !== null) && <AppContent />}
+              </ToastProvider>
+            </AppThemeProvider>
+          </LanguageProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
     </ServicesContext>
   );
 }

@@ -40,7 +40,7 @@ test("only the department's incidents are listed, newest first", async () => {
 
   await openDepartment(baden, { api });
 
-  expect(listNames(screen.root, 'incident-row')).toEqual(['Kellerbrand', 'Ölspur']);
+  expect(listNames(screen.UNSAFE_root, 'incident-row')).toEqual(['Kellerbrand', 'Ölspur']);
 });
 
 test('a long list is counted in full but rendered in part', async () => {

@@ -10,6 +10,8 @@ function mockLoadFailure() {
 // If anything outside the lazily loaded chunk imported these modules, the app would not start here.
 jest.mock('@/assets/geo/districts.json', () => mockLoadFailure());
 jest.mock('@gorhom/bottom-sheet', () => mockLoadFailure());
+jest.mock('react-native-gesture-handler', () => mockLoadFailure());
+jest.mock('react-native-reanimated', () => mockLoadFailure());
 
 test("the list works when the map's chunk cannot be loaded", async () => {
   await launchApp({ api: new ApiStandIn([buildIncident({ typeText: 'Kellerbrand' })]) });
