@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
-import { PROJECT_DIRECTORY } from '../scripts/shared/project';
+import { PROJECT_DIRECTORY } from '../scripts/common/project';
 
 test('npm run build succeeds', () => {
   const { status, stdout, stderr } = spawnSync('npm', ['run', 'build'], {

@@ -1,8 +1,8 @@
 // Exports the production bundles and fails if one contains a module that must not be released.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { listFiles } from './shared/listFiles';
-import { withTemporaryExport } from './shared/temporaryExport';
+import { listFiles } from './common/listFiles';
+import { withTemporaryExport } from './common/temporaryExport';
 
 const FORBIDDEN_MODULE_PATTERN = /^\/(bench|dev|e2e|scripts|server|test)\//;
 

@@ -1,7 +1,7 @@
 import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { generateServiceWorker } from '../../scripts/build/serviceWorker';
-import { WEB_DIRECTORY } from '../../scripts/shared/project';
+import { WEB_DIRECTORY } from '../../scripts/common/project';
 import { isNetworkErrorReport } from '../support/browserTest';
 import { expect, test } from '../support/productionTest';
 import { waitForServiceWorker } from '../support/storage';

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import { PROJECT_DIRECTORY } from '../../scripts/shared/project';
+import { PROJECT_DIRECTORY } from '../../scripts/common/project';
 import type { Environment } from '../../server/src/config/environment';
 import { createEnvironment } from './environment';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
-import { PROJECT_DIRECTORY } from '../../scripts/shared/project';
+import { PROJECT_DIRECTORY } from '../../scripts/common/project';
 import { replaceDatabaseName } from '../../server/dev/databaseAdministration';
 import { loadConfig } from '../../server/src/config/config';
 import { readEnvironment, type Environment } from '../../server/src/config/environment';

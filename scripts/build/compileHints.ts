@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { listFiles } from '../shared/listFiles';
+import { listFiles } from '../common/listFiles';
 
 /**
  * V8's explicit compile hint. Chromium then compiles a script on a background thread while it

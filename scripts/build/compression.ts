@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { listFiles } from '../shared/listFiles';
+import { listFiles } from '../common/listFiles';
 
 /** The server compresses index.html itself, after adding the link preview. */
 const COMPRESSIBLE_EXTENSIONS = ['.js', '.css', '.svg', '.ttf', '.webmanifest'];

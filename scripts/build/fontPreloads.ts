@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { listFiles } from '../shared/listFiles';
+import { listFiles } from '../common/listFiles';
 
 /** The first render waits for the fonts, whose hashed file names are known only after the export. */
 export function addFontPreloads(webDirectory: string): void {

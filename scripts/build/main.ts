@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
-import { exportApp } from '../shared/expo';
-import { WEB_DIRECTORY } from '../shared/project';
+import { exportApp } from '../common/expo';
+import { WEB_DIRECTORY } from '../common/project';
 import { addCompileHints } from './compileHints';
 import { writeCompressedSiblings } from './compression';
 import { addFontPreloads } from './fontPreloads';
