@@ -8,9 +8,9 @@ import { findDepartment, searchDepartments } from './queries.js';
 import { getDepartmentIncidentsRoute, searchDepartmentsRoute } from './schemas.js';
 
 export function addDepartmentRoutes(router: IRouter, { config, database }: RouteContext): void {
-  addRoute(router, searchDepartmentsRoute, ({ query }) => searchDepartments(database, query.q), [
-    createRateLimiter(config.rateLimitPerMinute),
-  ]);
+  addRoute(router, searchDepartmentsRoute, ({ query }) => searchDepartments(database, query.q), {
+    middleware: [createRateLimiter(config.rateLimitPerMinute)],
+  });
 
   addRoute(router, getDepartmentIncidentsRoute, async ({ params }) => {
     const department = await findDepartment(database, params.id);

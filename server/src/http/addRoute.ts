@@ -20,6 +20,12 @@ type RouteHandler<Definition extends RouteDefinition> = (
   input: RouteInput<Definition>,
 ) => RouteResult<Definition> | Promise<RouteResult<Definition>>;
 
+interface RouteOptions {
+  middleware?: RequestHandler[];
+  /** Added to the 200 and 304 responses. */
+  headers?: Record<string, string>;
+}
+
 const parseJsonBody = express.json({ limit: `${MAX_BODY_KILOBYTES}kb` });
 
 /** Registers `handleRequest` behind `middleware` and the validation that `definition` declares. */
@@ -27,10 +33,11 @@ export function addRoute<Definition extends RouteDefinition>(
   router: IRouter,
   definition: Definition,
   handleRequest: RouteHandler<Definition>,
-  middleware: RequestHandler[] = [],
+  { middleware = [], headers }: RouteOptions = {},
 ): void {
   const { method, path, params, query, body, cacheControl = 'no-cache' } = definition;
   const handlers = body ? [...middleware, parseJsonBody] : middleware;
+  const responseHeaders = { ...headers, 'Cache-Control': cacheControl };
   router[method](convertToExpressPath(path), ...handlers, async (request, response) => {
     const input = {
       // An invalid path parameter identifies no resource.
@@ -43,8 +50,7 @@ export function addRoute<Definition extends RouteDefinition>(
       response.status(204).end();
       return;
     }
-    response.setHeader('Cache-Control', cacheControl);
     const preparedBody = result instanceof PreparedBody ? result : PreparedBody.fromJson(result);
-    await preparedBody.send(request, response);
+    await preparedBody.send(request, response, responseHeaders);
   });
 }

@@ -12,7 +12,7 @@ import { createOpenApiDocument, ROUTE_DEFINITIONS } from './openApi.js';
 import { PreparedBody } from './preparedBody.js';
 import { ProblemError } from './problem.js';
 import type { RouteContext } from './routeContext.js';
-import { createBaseSecurityHeaders, createPageSecurityHeaders } from './securityHeaders.js';
+import { addBaseSecurityHeaders, createPageSecurityHeaders } from './securityHeaders.js';
 import { rejectUnsupportedMethods } from './unsupportedMethods.js';
 
 /** `middleware` runs before every route. */
@@ -20,9 +20,13 @@ export function createApp(context: RouteContext, middleware: RequestHandler[] = 
   const app = express();
   app.disable('x-powered-by');
   app.set('trust proxy', context.config.trustProxy);
-  app.use(createBaseSecurityHeaders(context.config.publicUrl), ...middleware);
+  for (const handler of middleware) app.use(handler);
 
+  // The state routes take nearly all requests. They set the security headers themselves, which is
+  // faster than a middleware.
   addStateRoutes(app, context);
+  addBaseSecurityHeaders(app, context.config.publicUrl);
+
   addIncidentRoutes(app, context);
   addDepartmentRoutes(app, context);
   addSubscriptionRoutes(app, context);

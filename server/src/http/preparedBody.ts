@@ -33,9 +33,17 @@ export class PreparedBody<Content> {
     return new PreparedBody(html, 'text/html; charset=utf-8');
   }
 
-  async send(request: Request, response: Response): Promise<void> {
-    // One `writeHead` call avoids several slow method lookups on the Express response.
-    const headers: OutgoingHttpHeaders = { ETag: this.etag, Vary: 'Accept-Encoding' };
+  async send(
+    request: Request,
+    response: Response,
+    routeHeaders: OutgoingHttpHeaders = {},
+  ): Promise<void> {
+    // Node writes headers fastest when `writeHead` receives all of them.
+    const headers: OutgoingHttpHeaders = {
+      ETag: this.etag,
+      Vary: 'Accept-Encoding',
+      ...routeHeaders,
+    };
     if (response.statusCode === 200 && this.isCachedByClient(request)) {
       response.writeHead(304, headers).end();
       return;

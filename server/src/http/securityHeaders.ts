@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { ErrorRequestHandler, IRouter, RequestHandler } from 'express';
 import helmet from 'helmet';
 
 function isHttps(publicUrl: string): boolean {
@@ -6,17 +6,25 @@ function isHttps(publicUrl: string): boolean {
 }
 
 /** For every response. A browser that opens one as a document may load and run nothing. */
-export function createBaseSecurityHeaders(publicUrl: string): RequestHandler {
-  // One middleware, because helmet's one for each header slows down the state routes.
-  const headers = new Map([
-    ['Content-Security-Policy', "default-src 'none';frame-ancestors 'none'"],
-    ['X-Content-Type-Options', 'nosniff'],
-  ]);
-  if (isHttps(publicUrl)) headers.set('Strict-Transport-Security', 'max-age=31536000');
-  return (_request, response, next) => {
-    response.setHeaders(headers);
-    next();
+export function getBaseSecurityHeaders(publicUrl: string): Record<string, string> {
+  return {
+    'Content-Security-Policy': "default-src 'none';frame-ancestors 'none'",
+    'X-Content-Type-Options': 'nosniff',
+    ...(isHttps(publicUrl) && { 'Strict-Transport-Security': 'max-age=31536000' }),
   };
+}
+
+/** Sets the base headers for the following routes, and for the errors of the preceding ones. */
+export function addBaseSecurityHeaders(router: IRouter, publicUrl: string): void {
+  const headers = getBaseSecurityHeaders(publicUrl);
+  router.use((_request, response, next) => {
+    response.set(headers);
+    next();
+  });
+  router.use(((error, _request, response, next) => {
+    response.set(headers);
+    next(error);
+  }) satisfies ErrorRequestHandler);
 }
 
 /** For the browser version, in addition to the base headers, whose policy it replaces. */

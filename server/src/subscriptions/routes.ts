@@ -11,12 +11,12 @@ export function addSubscriptionRoutes(router: IRouter, { config, database }: Rou
     router,
     putSubscriptionRoute,
     ({ body }) => upsertSubscription(database, body.pushToken, body.departmentIds),
-    [rateLimiter],
+    { middleware: [rateLimiter] },
   );
   addRoute(
     router,
     deleteSubscriptionRoute,
     ({ body }) => deleteSubscription(database, body.pushToken),
-    [rateLimiter],
+    { middleware: [rateLimiter] },
   );
 }

@@ -13,6 +13,8 @@ describe('security headers', () => {
     [BUNDLE_PATH, 'self'],
     ['/unknown', 'self'],
     ['/states/B/incidents', 'none'],
+    ['/states/XX/incidents', 'none'],
+    ['/config', 'none'],
   ])("%s has default-src '%s', nosniff and no cookie", async (path, defaultSource) => {
     const api = await startTestApi(database, { WEB_DIRECTORY: writeWebExport() });
 
