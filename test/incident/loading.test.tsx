@@ -23,9 +23,9 @@ test.each(['networkError', 'serverError', 'captivePortal'])(
 );
 
 test("a 404 page that is not the API's is not reported as a missing incident", async () => {
-  const fetch = async () => new Response('<html>Not found</html>', { status: 404 });
+  const fetchMock = async () => new Response('<html>Not found</html>', { status: 404 });
 
-  await launchApp({ path: '/incident/unknown', services: { fetch } });
+  await launchApp({ path: '/incident/unknown', services: { fetch: fetchMock } });
 
   expect(screen.getByText('No data loaded yet. Connect to the internet.')).toBeOnTheScreen();
 });

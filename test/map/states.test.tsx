@@ -34,9 +34,9 @@ test('each of the six chips has its count or the reason why there is none', asyn
 test("the selected chip counts the listed incidents, whatever the states' response says", async () => {
   const api = new ApiStandIn();
   const emptyApi = new ApiStandIn();
-  const fetch = (url, init) => (url.endsWith('/states') ? emptyApi : api).fetch(url, init);
+  const fetchMock = (url, init) => (url.endsWith('/states') ? emptyApi : api).fetch(url, init);
 
-  await openMap([BADEN], { api, services: { fetch } });
+  await openMap([BADEN], { api, services: { fetch: fetchMock } });
 
   expect(getChip('Lower Austria')).toHaveAccessibleName('Lower Austria, 1 incident');
 });

@@ -11,8 +11,8 @@ import { launchApp, pressButton } from '../support/launchApp';
 const OFFLINE_MARKER = 'Offline – showing saved data';
 
 test('the timeout covers a body that stalls and ignores the abort signal', async () => {
-  const fetch = async () => ({ ok: true, status: 200, json: () => new Promise(() => {}) });
-  await launchApp({ services: { fetch } });
+  const fetchMock = async () => ({ ok: true, status: 200, json: () => new Promise(() => {}) });
+  await launchApp({ services: { fetch: fetchMock } });
 
   await advanceTime(10_000);
 
