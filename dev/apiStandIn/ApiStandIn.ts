@@ -35,6 +35,7 @@ export class ApiStandIn {
       departments: Object.values(SAMPLE_DEPARTMENTS),
       sourceStatuses: {},
       recordedSince: new Date(Date.now() - 60 * DAY_MS).toISOString(),
+      recordingGaps: [],
       config: { imprint: null, pushProviders: ['fcm', 'apns'] },
       subscriptions: {},
     };

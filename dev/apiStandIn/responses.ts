@@ -7,6 +7,7 @@ import type {
   History,
   Incident,
   OperatorConfig,
+  RecordingGap,
   StateCode,
   StateIncidents,
   StateList,
@@ -23,6 +24,8 @@ export interface StandInData {
   /** A state without an entry has a source that was polled just now. */
   sourceStatuses: Partial<Record<StateCode, SourceStatus>>;
   recordedSince: string | null;
+  /** Reported for every state and day. */
+  recordingGaps: RecordingGap[];
   config: OperatorConfig;
   /** Department ids by push token. */
   subscriptions: Record<string, string[]>;
@@ -71,6 +74,7 @@ function getStates(data: StandInData): StateList {
 function getHistory(data: StandInData, query: URLSearchParams): History {
   return {
     recordedSince: data.recordedSince,
+    recordingGaps: data.recordingGaps,
     incidents: listIncidents(
       data,
       ({ stateCode, alarmAt }) =>

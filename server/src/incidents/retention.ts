@@ -3,7 +3,7 @@ import { incidents, type StoredIncident } from '../db/schema/incidents.js';
 
 const RETENTION_PERIOD_MS = 30 * 24 * 60 * 60_000;
 
-function getRetentionCutoff(now: Date): Date {
+export function getRetentionCutoff(now: Date): Date {
   return new Date(now.getTime() - RETENTION_PERIOD_MS);
 }
 

@@ -5,6 +5,7 @@ import { ResponseCache } from '../http/responseCache.js';
 import type { RouteContext } from '../http/routeContext.js';
 import { loadSourceOverviews } from '../states/sourceStatus.js';
 import { listIncidentsById, listIncidentsOfDay } from './queries.js';
+import { listRecordingGapsOfDay } from './recordingGaps.js';
 import { getHistoryRoute, getIncidentRoute } from './schemas.js';
 
 export function addIncidentRoutes(router: IRouter, { config, database }: RouteContext): void {
@@ -17,12 +18,13 @@ export function addIncidentRoutes(router: IRouter, { config, database }: RouteCo
   const historyCache = new ResponseCache<RouteResponse<typeof getHistoryRoute>>();
   addRoute(router, getHistoryRoute, ({ query }) =>
     historyCache.getBody(`${query.state} ${query.date}`, async () => {
-      const [sources, incidents] = await Promise.all([
+      const [sources, recordingGaps, incidents] = await Promise.all([
         loadSourceOverviews(database, config.sourceUrls),
+        listRecordingGapsOfDay(database, query.state, query.date),
         listIncidentsOfDay(database, query.state, query.date),
       ]);
       const recordedSince = sources[query.state].stored?.firstOkAt?.toISOString() ?? null;
-      return { recordedSince, incidents };
+      return { recordedSince, recordingGaps, incidents };
     }),
   );
 }

@@ -96,6 +96,15 @@ const dateSchema = z.iso
   .date('must be an existing date as YYYY-MM-DD')
   .refine((date) => /^[12]/.test(date), 'must be in the years 1000 to 2999');
 
+const recordingGapSchema = z
+  .object({
+    startedAt: z.iso.datetime().describe('The last successful poll before the gap.'),
+    endedAt: z.iso.datetime().describe('The first successful poll after the gap.'),
+  })
+  .meta({ id: 'RecordingGap' });
+
+export type RecordingGap = z.infer<typeof recordingGapSchema>;
+
 export const getHistoryRoute = {
   operationId: 'getHistory',
   summary: "List a state's incidents of one Europe/Vienna day, newest first",
@@ -105,6 +114,9 @@ export const getHistoryRoute = {
   response: z
     .object({
       recordedSince: z.iso.datetime().nullable().describe("The source's first successful poll."),
+      recordingGaps: z
+        .array(recordingGapSchema)
+        .describe('Past outages of at least 10 minutes that overlap the day, oldest first.'),
       incidents: z.array(incidentSchema),
     })
     .meta({ id: 'History' }),

@@ -1,6 +1,7 @@
 import { type Database, runTransaction } from '../db/database.js';
 import type { StoredSource } from '../db/schema/sources.js';
 import { upsertDepartments } from '../departments/upsertDepartments.js';
+import { storeRecordingGap } from '../incidents/recordingGaps.js';
 import { isExpired } from '../incidents/retention.js';
 import { enqueueNotifications } from '../push/enqueueNotifications.js';
 import type { Feed } from '../sources/adapter.js';
@@ -53,6 +54,7 @@ export async function ingestFeed(
     await upsertDepartments(transaction, reconciliation.departments);
     await upsertIncidents(transaction, changedIncidents);
     await enqueueNotifications(transaction, reconciliation.notifiablePairs, fetchedAt);
+    await storeRecordingGap(transaction, source, fetchedAt);
     await updateSource(transaction, stateCode, {
       lastPollOk: true,
       firstOkAt: source.firstOkAt ?? fetchedAt,

@@ -3,6 +3,7 @@ import type { SourceUrls } from '../config/config.js';
 import { type Database, type QueryExecutor, runTransaction } from '../db/database.js';
 import { incidents } from '../db/schema/incidents.js';
 import type { StoredSource } from '../db/schema/sources.js';
+import { deleteExpiredRecordingGaps } from '../incidents/recordingGaps.js';
 import { matchExpired } from '../incidents/retention.js';
 import { dropExpiredNotifications } from '../push/outboxStore.js';
 import { hasRecentData } from '../states/sourceStatus.js';
@@ -41,5 +42,6 @@ export async function runMaintenance(database: Database, sourceUrls: SourceUrls)
         .where(and(eq(incidents.stateCode, stateCode), matchExpired(now)));
     });
   }
+  await deleteExpiredRecordingGaps(database, now);
   await dropExpiredNotifications(database, now);
 }

@@ -13,7 +13,11 @@ function wasDayRecorded({ date, history, feedStatus, lastOkAt }: HistoryDay): bo
   if (!history?.recordedSince || date < toViennaTime(history.recordedSince).date) return false;
   const isAfterLastData =
     feedStatus === 'sourceDown' && lastOkAt !== null && date > toViennaTime(lastOkAt).date;
-  return !isAfterLastData;
+  const isWithinGap = history.recordingGaps.some(
+    ({ startedAt, endedAt }) =>
+      toViennaTime(startedAt).date < date && date < toViennaTime(endedAt).date,
+  );
+  return !isAfterLastData && !isWithinGap;
 }
 
 /** Explains why a history day lists no incident. */

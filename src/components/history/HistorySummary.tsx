@@ -8,8 +8,7 @@ import type { HistoryDay } from '@/hooks/useHistoryDay';
 import type { Incident } from '@/services/api';
 import { SPACING } from '@/theme';
 import { getDistrictName } from '@/utils/districts';
-import { formatTimestamp } from '@/utils/formatTime';
-import { toViennaTime } from '@/utils/viennaTime';
+import { RecordingNotes } from './RecordingNotes';
 import { TypeCounts } from './TypeCounts';
 
 interface HistorySummaryProps {
@@ -22,13 +21,8 @@ interface HistorySummaryProps {
 export function HistorySummary({ day, matches }: HistorySummaryProps): ReactNode {
   const { t } = useTranslation();
   if (!day.history) return null;
-  const { incidents, recordedSince } = day.history;
   const matchCount = matches.length;
-  const totalCount = incidents.length;
-  const recordingDate = recordedSince === null ? '' : toViennaTime(recordedSince).date;
-  // A source's first response can list incidents from before the day on which recording began.
-  const isPartlyRecorded =
-    day.date === recordingDate || (day.date < recordingDate && totalCount > 0);
+  const totalCount = day.history.incidents.length;
   const { omittedDistrictId } = STATES[day.stateCode];
   const showsBanner =
     day.feedStatus === 'notConnected' ? totalCount > 0 : day.feedStatus !== 'current';
@@ -46,13 +40,7 @@ export function HistorySummary({ day, matches }: HistorySummaryProps): ReactNode
           <TypeCounts incidents={matches} />
         </View>
       )}
-      {isPartlyRecorded && recordedSince !== null && (
-        <AppText variant="small" color="secondaryText">
-          {t('history.partlyRecorded', {
-            time: formatTimestamp(t, recordedSince, day.date, 'inline'),
-          })}
-        </AppText>
-      )}
+      <RecordingNotes history={day.history} date={day.date} />
       {omittedDistrictId !== undefined && (
         <AppText variant="small" color="secondaryText">
           {t('map.list.omittedDistrict', { district: getDistrictName(omittedDistrictId) })}

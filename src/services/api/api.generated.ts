@@ -168,9 +168,17 @@ export type StateIncidents = {
   lastOkAt: string | null;
   incidents: Incident[];
 };
+export type RecordingGap = {
+  /** The last successful poll before the gap. */
+  startedAt: string;
+  /** The first successful poll after the gap. */
+  endedAt: string;
+};
 export type History = {
   /** The source's first successful poll. */
   recordedSince: string | null;
+  /** Past outages of at least 10 minutes that overlap the day, oldest first. */
+  recordingGaps: RecordingGap[];
   incidents: Incident[];
 };
 export type Department = {

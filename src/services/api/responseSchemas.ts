@@ -93,6 +93,7 @@ export const stateListSchema = v.object({
 
 export const historySchema = v.object({
   recordedSince: v.nullable(timestampSchema),
+  recordingGaps: v.array(v.object({ startedAt: timestampSchema, endedAt: timestampSchema })),
   incidents: v.array(incidentSchema),
 }) satisfies v.GenericSchema<History>;
 
