@@ -3,7 +3,7 @@ import type { GazetteerEntry } from '../../src/geo/gazetteer.js';
 import { ProblemError } from '../../src/http/problem.js';
 import { stateCodeParameterSchema } from '../../src/states/schemas.js';
 import type { StateCode } from '../../src/states/states.js';
-import { foldDepartmentName, foldName, stripDepartmentPrefix } from '../../src/text/names.js';
+import { foldName, stripDepartmentPrefix } from '../../src/text/names.js';
 import { createIncident, OMITTABLE_FIELDS } from './createIncident.js';
 import { getMunicipalDepartment, hasOwnAreaCode, MUNICIPALITIES } from './municipalities.js';
 import { Random } from './random.js';
@@ -33,6 +33,10 @@ export type IncidentCommand = z.output<typeof incidentCommandSchema>;
 
 /** Starts from the clock, so that the numbers of a restarted simulator are new ones. */
 let lastIncidentNumber = Date.now();
+
+function foldDepartmentName(name: string): string {
+  return foldName(stripDepartmentPrefix(name));
+}
 
 function findHomeMunicipality(
   stateCode: StateCode,

@@ -2,6 +2,7 @@ import { and, eq, like, or, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
 import { departments } from '../db/schema/departments.js';
 import { foldName } from '../text/names.js';
+import { splitAtConnector } from '../text/nameWords.js';
 import type { Department } from './schemas.js';
 import { createSearchText } from './searchText.js';
 
@@ -22,21 +23,37 @@ export async function findDepartment(
   return department;
 }
 
+const NAME_WORDS = sql`concat(' ', ${searchName})`;
+const NAME_AND_MUNICIPALITY_WORDS = sql`concat(' ', ${searchName}, ' ', ${searchMunicipality})`;
+
+function matchWordPrefixes(text: SQL, words: string[]): SQL | undefined {
+  return and(...words.map((word) => like(text, `% ${word}%`)));
+}
+
+/** Sources shorten official names: "Tulln an der Donau" to "Tulln/Donau" or "Tulln-Stadt". */
+function matchShortenedNames(words: string[]): (SQL | undefined)[] {
+  const { baseWords, qualifierWords } = splitAtConnector(words);
+  if (qualifierWords.length === 0) return [];
+  return [
+    matchWordPrefixes(NAME_WORDS, [...baseWords, ...qualifierWords]),
+    like(sql`concat(${searchName}, ' ')`, `${baseWords.join(' ')} %`),
+  ];
+}
+
 /** From the best kind of match to the worst. `searchText` holds no LIKE metacharacter. */
 function buildMatchConditions(searchText: string): (SQL | undefined)[] {
   const words = searchText.split(' ');
   const joinedWords = words.join('');
   const joinedName = sql`replace(${searchName}, ' ', '')`;
-  const matchWordPrefixes = (text: SQL): SQL | undefined =>
-    and(...words.map((word) => like(text, `% ${word}%`)));
   return [
     eq(joinedName, joinedWords),
     like(joinedName, `${joinedWords}%`),
-    matchWordPrefixes(sql`concat(' ', ${searchName})`),
-    matchWordPrefixes(sql`concat(' ', ${searchName}, ' ', ${searchMunicipality})`),
+    matchWordPrefixes(NAME_WORDS, words),
+    matchWordPrefixes(NAME_AND_MUNICIPALITY_WORDS, words),
     like(joinedName, `%${joinedWords}%`),
     // Folding shortens words, so a partly typed one ("Sank") can match only the original name.
     like(sql`lower(${name} collate "C")`, `%${searchText}%`),
+    ...matchShortenedNames(words),
   ];
 }
 

@@ -1,11 +1,10 @@
 import { foldName, foldWords } from '../text/names.js';
+import { expandAbbreviation, splitAtConnector } from '../text/nameWords.js';
 
 function createWordSet(words: string): Set<string> {
   return new Set(foldWords(words));
 }
 
-/** They introduce a qualifier: "Krems an der Donau", "Hainburg a.d. Donau". */
-const CONNECTORS = createWordSet('a am an auf b bei beim d dem den der i im in o ob');
 /** They can be omitted without naming another settlement: "Bad Vöslau", "Aschbach-Markt". */
 const OPTIONAL_WORDS = createWordSet('Bad Dorf Kurort Markt Stadt Stift Nord Süd Ost West');
 /** A hyphen beside them joins no double name: "Klein-Pöchlarn" and "Gresten-Land" are no towns. */
@@ -14,19 +13,6 @@ const DEPENDENT_PARTS = createWordSet(
 );
 /** They abbreviate a connector: "Krems/Donau", "Unterach (Attersee)", "Neudörfl, Leitha". */
 const CONNECTOR_PUNCTUATION = /[/(,]/g;
-const ABBREVIATIONS = new Map(
-  Object.entries({
-    Bgld: 'Burgenland',
-    Dt: 'Deutsch',
-    Gr: 'Groß',
-    Kl: 'Klein',
-    Ma: 'Maria',
-    NÖ: 'Niederösterreich',
-    OÖ: 'Oberösterreich',
-    T: 'Tirol',
-    Wr: 'Wiener',
-  }).map(([abbreviation, word]) => [foldName(abbreviation), foldName(word)]),
-);
 
 /** The forms under which a settlement name is compared. */
 export interface NameKeys {
@@ -39,17 +25,11 @@ export interface NameKeys {
 }
 
 function splitQualifier(name: string): { baseWords: string[]; qualifier: string } {
-  const words = foldWords(name.replace(CONNECTOR_PUNCTUATION, ' an ')).map(
-    (word) => ABBREVIATIONS.get(word) ?? word,
+  const { baseWords, qualifierWords } = splitAtConnector(
+    foldWords(name.replace(CONNECTOR_PUNCTUATION, ' an ')).map(expandAbbreviation),
   );
-  const connectorIndex = words.findIndex((word, index) => index > 0 && CONNECTORS.has(word));
-  if (connectorIndex === -1) return { baseWords: words, qualifier: '' };
-  const qualifierWords = words.slice(connectorIndex).filter((word) => !CONNECTORS.has(word));
-  return {
-    baseWords: words.slice(0, connectorIndex),
-    // The dative ending is optional: "im Marchfeld", "im Marchfelde".
-    qualifier: qualifierWords.join('').replace(/e$/, ''),
-  };
+  // The dative ending is optional: "im Marchfeld", "im Marchfelde".
+  return { baseWords, qualifier: qualifierWords.join('').replace(/e$/, '') };
 }
 
 function createShortKeys(name: string): string[] {

@@ -37,8 +37,3 @@ export function foldName(name: string): string {
 export function stripDepartmentPrefix(name: string): string {
   return name.trim().replace(/\s+/g, ' ').replace(DEPARTMENT_PREFIX, '');
 }
-
-/** `foldName` of a department name or search query, ignoring its prefix. */
-export function foldDepartmentName(name: string): string {
-  return foldName(stripDepartmentPrefix(name));
-}

@@ -66,6 +66,13 @@ describe('search', () => {
     ['Neufeld an der Leitha', 'Neufeld a.d. Leitha'],
     ['Neufeld a. d. Leitha', 'Neufeld an der Leitha'],
     ['Siget in der Wart', 'Siget i.d. Wart'],
+    ['Haslau an der Donau', 'Haslau/Donau'],
+    ['Tulln an der Donau', 'Tulln-Stadt'],
+    ['Wolkersdorf im Weinviertel', 'Wolkersdorf'],
+    ['Wr. Neustadt', 'Wiener Neustadt'],
+    ['Großweiden', 'Gr. Weiden'],
+    ['Gr', 'Grein'],
+    ['F.F. Baden', 'Baden-Stadt'],
   ])('the partial or differently abbreviated "%s" finds %s', async (query, name) => {
     await storeNames(['Gols', name]);
 
@@ -82,6 +89,15 @@ describe('search', () => {
       'Alland bei Baden',
       'Weikersdorf',
       'Altbaden',
+    ]);
+  });
+
+  test('ranks the name with the typed qualifier above its namesake', async () => {
+    await storeNames(['Waidhofen/Thaya', 'Waidhofen/Ybbs']);
+
+    expect(await searchNames('Waidhofen an der Ybbs')).toEqual([
+      'Waidhofen/Ybbs',
+      'Waidhofen/Thaya',
     ]);
   });
 

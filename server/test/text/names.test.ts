@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSlug, foldDepartmentName, foldName } from '../../src/text/names.js';
+import { createSlug, foldName, stripDepartmentPrefix } from '../../src/text/names.js';
 
 test.each([
   ['letter case', 'ST. PöLTEN', 'St. Pölten'],
@@ -24,15 +24,15 @@ test('foldName of punctuation alone is empty', () => {
   expect(foldName('%_\0')).toBe('');
 });
 
-test.each(['FF Retz', 'ff  retz', 'FW Retz', 'Feuerwehr Retz', ' Freiwillige Feuerwehr Retz'])(
-  'foldDepartmentName ignores the prefix of "%s"',
+test.each(['FF Retz', 'ff  Retz', 'FW Retz', 'Feuerwehr Retz', ' Freiwillige Feuerwehr Retz'])(
+  'stripDepartmentPrefix removes the prefix of "%s"',
   (name) => {
-    expect(foldDepartmentName(name)).toBe('retz');
+    expect(stripDepartmentPrefix(name)).toBe('Retz');
   },
 );
 
-test('foldDepartmentName retains a prefix that no name follows', () => {
-  expect(foldDepartmentName('FF ')).toBe('ff');
+test('stripDepartmentPrefix retains a prefix that no name follows', () => {
+  expect(stripDepartmentPrefix('FF ')).toBe('FF');
 });
 
 test('createSlug gives lower-case ASCII words joined by hyphens', () => {
