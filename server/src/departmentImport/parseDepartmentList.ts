@@ -41,10 +41,17 @@ function identifyDepartment(row: CsvRow): Department {
   throw new ImportError(lineNumber, `\`name\` "${name}" denotes no department`);
 }
 
-function applyMunicipality(department: Department, municipality: string | null): Department {
+function applyMunicipality(
+  department: Department,
+  { municipality, lineNumber }: CsvRow,
+): Department {
   if (municipality === null) return department;
   const { districtId, stateCode } = department;
   const seat = resolveSettlement(municipality, stateCode, districtId ? [districtId] : []);
+  if (seat && districtId && seat.districtId !== districtId) {
+    const cause = `\`municipality\` "${municipality}" is outside the district that \`number\` denotes`;
+    throw new ImportError(lineNumber, cause);
+  }
   return {
     ...department,
     municipality: seat?.municipality ?? municipality,
@@ -56,7 +63,7 @@ function applyMunicipality(department: Department, municipality: string | null):
 export function parseDepartmentList(text: string): DepartmentList {
   const rows = readCsvRows(text);
   const departments = deduplicateDepartments(
-    rows.map((row) => applyMunicipality(identifyDepartment(row), row.municipality)),
+    rows.map((row) => applyMunicipality(identifyDepartment(row), row)),
   );
   return { departments, repeatedRowCount: rows.length - departments.length };
 }

@@ -19,26 +19,26 @@ interface CsvRecord {
 /** The records of `text` that have at least one value. */
 function parseRecords(text: string): CsvRecord[] {
   const records: CsvRecord[] = [];
+  const createQuoteError = (): ImportError =>
+    new ImportError((records.at(-1)?.lineNumber ?? 0) + 1, 'a quote is misplaced or unclosed');
   try {
     parse(text, {
-      // The first delimiter is in the header, so a value may contain the other character.
-      delimiter: /[,;]/.exec(text)?.[0],
+      // The header's delimiter applies, so a value may contain the other character.
+      delimiter: /[a-z]["\s]*([,;])/i.exec(text)?.[1],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       trim: true,
       on_record: (fields, { lines }) => {
+        // Two stray quotes would merge the rows between them into one value.
+        if (fields.some((field) => /[\r\n]/.test(field))) throw createQuoteError();
         records.push({ fields: fields.map(cleanText), lineNumber: lines });
         return null;
       },
     });
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new ImportError(
-      (records.at(-1)?.lineNumber ?? 0) + 1,
-      'a quote is misplaced or unclosed',
-    );
+    throw error instanceof CsvError ? createQuoteError() : error;
   }
-  return records.filter(({ fields }) => fields.some((field) => field !== null));
+  return records.filter(({ fields }) => /[^,;\s]/.test(fields.join('')));
 }
 
 function parseHeader({ fields, lineNumber }: CsvRecord): (string | undefined)[] {

@@ -6,6 +6,7 @@ import { getDistrictId } from './districts.js';
 
 const CALL_SIGN_PREFIX = /^Feuerwehr\/Florian /i;
 const CALL_SIGN_NUMBER = / ?\(\d+\)$/;
+const LEADING_ZEROS = /^0+(?=\d)/;
 /** The digit 4, the source's district number and a serial number. */
 const LOCAL_DEPARTMENT_NUMBER = /^4(\d{2})\d{3}$/;
 
@@ -30,5 +31,5 @@ export function parseDepartment(number: string, publishedName: string): Departme
 }
 
 export function parseDirectoryEntry(entry: DirectoryEntry): Department | null {
-  return parseDepartment(requireNumber(entry), entry.name);
+  return parseDepartment(requireNumber(entry).replace(LEADING_ZEROS, ''), entry.name);
 }
