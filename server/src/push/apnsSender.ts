@@ -15,7 +15,11 @@ const SERVER_ERROR_DELAY_MS = 15 * 60_000;
 
 function classifyFailure({ status, response, error }: apn.ResponseFailure): SendResult {
   // After a timeout or a connection error the library reports no status, or a text.
-  if (typeof status !== 'number') return { outcome: 'retryable', reason: 'No usable response' };
+  if (typeof status !== 'number') {
+    // It also loses the status of a 5xx when another request's 500 has closed the connection.
+    const reason = 'No usable response';
+    return { outcome: 'retryable', reason, minLastRetryDelayMs: SERVER_ERROR_DELAY_MS };
+  }
   if (status === 410) {
     const invalidSince = new Date(Number(response?.timestamp) || Date.now());
     return { outcome: 'invalid_token', invalidSince };

@@ -10,7 +10,7 @@ export type SendResult =
   | { outcome: 'sent' }
   /** Deletes the subscription, unless it was renewed after `invalidSince`. */
   | { outcome: 'invalid_token'; invalidSince: Date }
-  | { outcome: 'retryable'; reason: string; minDelayMs?: number }
+  | { outcome: 'retryable'; reason: string; minDelayMs?: number; minLastRetryDelayMs?: number }
   /** Drops the notification and retains the subscription. */
   | { outcome: 'permanent'; reason: string };
 

@@ -1,7 +1,13 @@
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApnsSender } from '../../src/push/apnsSender.js';
-import { getTimeAtMinute, setClockToMinute, setUpFrozenClock } from '../support/clock.js';
+import { getNextAttemptAt } from '../../src/push/retrySchedule.js';
+import {
+  getTimeAtMinute,
+  setClockToMinute,
+  setUpFrozenClock,
+  START_TIME,
+} from '../support/clock.js';
 import { decodeSignedJwt, generateApnsKeyPair } from '../support/keys.js';
 import { startStalledServer } from '../support/loopbackServer.js';
 import { startTlsServer } from '../support/tlsServer.js';
@@ -88,6 +94,18 @@ test.each([
 
   expect(await sendMessage()).toMatchObject(expected);
   expect(requests).toHaveLength(1);
+});
+
+test("a request that another one's 500 interrupts has its last retry after 15 minutes", async () => {
+  const openResponses = [];
+  const { sendMessage } = await startMock((response) => openResponses.push(response));
+  const results = Promise.all([sendMessage(), sendMessage()]);
+  await expect.poll(() => openResponses).toHaveLength(2);
+
+  createResponder(500, { reason: 'InternalServerError' })(openResponses[0]);
+
+  const lastRetryTimes = (await results).map((result) => getNextAttemptAt(result, 1, START_TIME));
+  expect(Math.min(...lastRetryTimes)).toBeGreaterThanOrEqual(getTimeAtMinute(15).getTime());
 });
 
 test.each(['Unregistered', 'ExpiredToken'])(
