@@ -42,8 +42,7 @@ const RESERVED_SEGMENTS = new Set([
 function isPageNavigation(request: Request): boolean {
   return (
     request.accepts(['json', 'html']) === 'html' &&
-    !RESERVED_SEGMENTS.has(request.path.split('/')[1]) &&
-    path.posix.extname(request.path) === ''
+    !RESERVED_SEGMENTS.has(request.path.split('/')[1])
   );
 }
 

@@ -33,23 +33,29 @@ test.each([
   expect(await api.get(path)).toMatchObject({ status: 200, ...PAGE });
 });
 
-test('a navigation to an unknown path is the page with status 404', async () => {
-  expect(await navigateTo('/unknown/path')).toMatchObject({ status: 404, ...PAGE });
-});
+test.each(['/unknown/path', '/impressum.html'])(
+  'a navigation to %s is the page with status 404',
+  async (path) => {
+    expect(await navigateTo(path)).toMatchObject({ status: 404, ...PAGE });
+  },
+);
 
 test('an unknown path is a problem for a client that does not ask for HTML', async () => {
   expect(await api.get('/unknown/path')).toMatchObject(NOT_FOUND_PROBLEM);
 });
 
-test.each([
-  '/states/B',
-  '/incidents',
-  '/_expo/static/js/web/missing.js',
-  '/assets',
-  '/missing.png',
-])('a navigation to %s is a problem', async (path) => {
-  expect(await navigateTo(path)).toMatchObject(NOT_FOUND_PROBLEM);
+test('a missing image is a problem', async () => {
+  const response = await api.get('/missing.png').set('Accept', 'image/*,*/*;q=0.8');
+
+  expect(response).toMatchObject(NOT_FOUND_PROBLEM);
 });
+
+test.each(['/states/B', '/incidents', '/_expo/static/js/web/missing.js', '/assets'])(
+  'a navigation to %s is a problem',
+  async (path) => {
+    expect(await navigateTo(path)).toMatchObject(NOT_FOUND_PROBLEM);
+  },
+);
 
 test.each([
   ['gzip, deflate, br', 'br'],
