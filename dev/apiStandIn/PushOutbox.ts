@@ -10,10 +10,10 @@ function isNotifiable({ stateCode, status, isDrill }: Incident): boolean {
 
 function composeMessage(incident: Incident): Omit<PushMessage, 'id'> {
   const typeText = incident.typeText ?? de.incident.type[incident.type];
+  const districtName = getDistrictName(incident.districtId);
   const locationName =
     incident.municipality ??
-    getDistrictName(incident.districtId) ??
-    de.common.states[incident.stateCode];
+    (districtName ? `Bezirk ${districtName}` : de.common.states[incident.stateCode]);
   return {
     title: `${typeText} – ${locationName}`,
     body: incident.departments.map(({ name }) => name).join(', '),

@@ -16,5 +16,7 @@ export function getTypeLabel({ typeText, type }: Incident): string {
 
 /** The municipality, else the district, else the state. */
 export function getLocationLabel({ municipality, districtId, stateCode }: Incident): string {
-  return municipality ?? (districtId && getDistrictName(districtId)) ?? STATES[stateCode].name;
+  const districtName = districtId && getDistrictName(districtId);
+  // Most districts bear the name of a town.
+  return municipality ?? (districtName ? `Bezirk ${districtName}` : STATES[stateCode].name);
 }

@@ -133,7 +133,7 @@ describe('the message', () => {
   });
 
   test.each([
-    [{ municipality: null }, 'Kaminbrand – Neusiedl am See'],
+    [{ municipality: null }, 'Kaminbrand – Bezirk Neusiedl am See'],
     [{ municipality: null, districtId: null }, 'Kaminbrand – Burgenland'],
     [{ typeText: null }, 'Brand – Gols'],
   ])('for %o has the title "%s"', async (overrides, expectedTitle) => {

@@ -42,6 +42,12 @@ test('an incident preview names type, location, Vienna time and source', async (
   });
 });
 
+test('a district is not presented as its town', async () => {
+  const { title } = await getIncidentTags({ municipality: null });
+
+  expect(title).toBe('Kaminbrand – Bezirk Neusiedl am See');
+});
+
 test('the exported title is replaced', async () => {
   await ingestNow([createReportedIncident()]);
 
