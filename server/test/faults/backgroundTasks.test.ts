@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { countPendingNotifications } from '../../src/push/outboxStore.js';
 import { upsertSubscription } from '../../src/subscriptions/queries.js';
 import { renderBurgenlandFeed, startMockSource } from '../support/mockSource.js';
 import { createMockSender } from '../support/pushDelivery.js';
@@ -15,6 +16,11 @@ async function startSource() {
 async function waitForFurtherPolls(source, pollCount) {
   const expectedCount = source.requestCount + pollCount;
   await expect.poll(() => source.requestCount).toBeGreaterThanOrEqual(expectedCount);
+}
+
+/** A pending row would be sent again when its lease ends. */
+function waitForEmptyOutbox() {
+  return expect.poll(() => countPendingNotifications(database)).toBe(0);
 }
 
 test('two servers started at once on an empty database poll a source once an interval', async () => {
@@ -51,6 +57,7 @@ test('two servers at once send exactly one notification', async () => {
   await Promise.all([1, 2].map(() => startTestServer(environment, { fcm })));
   await expect.poll(() => fcm.send).toHaveBeenCalled();
   await waitForFurtherPolls(source, 6);
+  await waitForEmptyOutbox();
 
   expect(fcm.send).toHaveBeenCalledOnce();
 });
@@ -65,6 +72,7 @@ test('a restart leaves exactly one notification', async () => {
   await stopServer();
   await startTestServer(environment, { fcm });
   await waitForFurtherPolls(source, 6);
+  await waitForEmptyOutbox();
 
   expect(fcm.send).toHaveBeenCalledOnce();
 });

@@ -50,6 +50,7 @@ test.each([
   ['sends no usable row', (response) => response.end('{"operations":[{}]}'), /row/],
   ['resets the connection', (response) => response.socket.resetAndDestroy(), /Request failed/],
   ['sends 100 MB', send100Megabytes, /exceeds 10 MB/],
+  ['never answers', () => {}, /timed out/],
   ['never completes its body', sendEndlessBody, /timed out/],
 ])('a source that %s fails the poll and ends nothing', async (_name, sendAnswer, lastError) => {
   const { source, pollAtMinutes } = await createPoller('B', renderBurgenlandFeed([1]));

@@ -34,3 +34,14 @@ test('an unexpected error reveals the token and the client address in neither lo
   expect(logEntries.at(-1)).toMatchObject({ level: 'error', msg: 'Request failed' });
   expect(JSON.stringify(logEntries)).not.toMatch(/fcm:secret|127\.0\.0\.1/);
 });
+
+test('a failed search is logged without its text', async () => {
+  const { logger, logEntries } = createRecordingLogger();
+  const api = await startTestApi(database, {}, { logger });
+  await database.execute(sql`alter table departments drop column search_name`);
+
+  await api.get('/departments?q=secret');
+
+  expect(logEntries.at(-1)).toMatchObject({ msg: 'Request failed' });
+  expect(JSON.stringify(logEntries)).not.toContain('secret');
+});
