@@ -7,6 +7,9 @@ type Lifecycle = Pick<
   'status' | 'endedAt' | 'endTimePrecision' | 'lastListedAt' | 'absentSince'
 >;
 
+/** A longer interval between successful polls is an outage, which is no evidence of absence. */
+const MAX_COUNTED_INTERVAL_MS = 3 * 60_000;
+
 const NO_TIMES = { endedAt: null, endTimePrecision: null, lastListedAt: null, absentSince: null };
 
 /** Sources truncate end times to the minute, so an end can precede its alarm. */
@@ -33,6 +36,15 @@ export function resolveListedLifecycle(
     : createEndedLifecycle(stored.endedAt, stored.endTimePrecision, alarmAt);
 }
 
+function getAbsenceStart(
+  { absentSince }: StoredIncident,
+  { fetchedAt, previousOkAt }: PollTimes,
+): Date {
+  if (!absentSince || !previousOkAt) return fetchedAt;
+  const outageMs = fetchedAt.getTime() - previousOkAt.getTime() - MAX_COUNTED_INTERVAL_MS;
+  return new Date(absentSince.getTime() + Math.max(0, outageMs));
+}
+
 /** The lifecycle of an active incident that the poll omits. */
 export function resolveAbsentLifecycle(
   stored: StoredIncident,
@@ -40,7 +52,7 @@ export function resolveAbsentLifecycle(
   { fetchedAt, previousOkAt }: PollTimes,
 ): Lifecycle {
   const lastListedAt = stored.lastListedAt ?? previousOkAt;
-  const absentSince = stored.absentSince ?? fetchedAt;
+  const absentSince = getAbsenceStart(stored, { fetchedAt, previousOkAt });
   return fetchedAt.getTime() - absentSince.getTime() >= gracePeriodMs
     ? createEndedLifecycle(lastListedAt, 'last_seen', stored.alarmAt)
     : { status: 'active', ...NO_TIMES, lastListedAt, absentSince };

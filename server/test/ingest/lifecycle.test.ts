@@ -68,28 +68,29 @@ test('an end before the alarm becomes the alarm time', async () => {
 describe('the grace period of Lower Austria', () => {
   const options = { stateCode: 'NO' };
 
+  async function omitAtMinutes(...minutes) {
+    for (const minute of minutes) await ingestAtMinute(minute, [], options);
+  }
+
   test('an incident that is absent for under 10 minutes stays active', async () => {
     await ingestAtMinute(0, [activeRow], options);
-    await ingestAtMinute(1, [], options);
-    await ingestAtMinute(10.9, [], options);
+    await omitAtMinutes(1, 4, 7, 10, 10.9);
 
     expect(await listStoredIncidents()).toMatchObject([{ status: 'active', endedAt: null }]);
   });
 
   test('after 10 minutes of absence it ends at the last poll that listed it', async () => {
     await ingestAtMinute(0, [activeRow], options);
-    await ingestAtMinute(1, [], options);
-    await ingestAtMinute(11, [], options);
+    await omitAtMinutes(1, 4, 7, 10, 11);
 
     expect(await listStoredIncidents()).toMatchObject([describeInferredEnd(0)]);
   });
 
   test('being listed restarts the period', async () => {
     await ingestAtMinute(0, [activeRow], options);
-    await ingestAtMinute(1, [], options);
+    await omitAtMinutes(1, 4, 7);
     await ingestAtMinute(8, [activeRow], options);
-    await ingestAtMinute(9, [], options);
-    await ingestAtMinute(15, [], options);
+    await omitAtMinutes(9, 12, 15);
 
     expect(await listStoredIncidents()).toMatchObject([{ status: 'active' }]);
   });
@@ -97,6 +98,13 @@ describe('the grace period of Lower Austria', () => {
   test('the first partial list after an outage ends nothing', async () => {
     await ingestAtMinute(0, [activeRow], options);
     await ingestAtMinute(45, [], options);
+
+    expect(await listStoredIncidents()).toMatchObject([{ status: 'active' }]);
+  });
+
+  test('an outage does not count as absence', async () => {
+    await ingestAtMinute(0, [activeRow], options);
+    await omitAtMinutes(1, 45);
 
     expect(await listStoredIncidents()).toMatchObject([{ status: 'active' }]);
   });

@@ -178,9 +178,9 @@ describe('a Lower Austrian list that answers 304', () => {
     await pollAtMinutes(0);
     state.rows = [];
 
-    await pollAtMinutes(1, 11);
+    await pollAtMinutes(1, 4, 7, 10, 11);
 
-    expect(state.listStatuses).toEqual([200, 200, 304]);
+    expect(state.listStatuses).toEqual([200, 200, 304, 304, 304, 304]);
     expect(await listStoredIncidents()).toMatchObject([{ status: 'ended' }]);
   });
 

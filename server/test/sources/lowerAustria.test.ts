@@ -45,9 +45,9 @@ describe('identity and lifecycle', () => {
   });
 
   test('an incident that is absent for ten minutes ends at its last listing', () => {
-    expect(replayPolls(lowerAustria, { 0: [{}], 1: [], 11: [] })).toMatchObject([
-      { status: 'ended', endedAt: getTimeAtMinute(0) },
-    ]);
+    expect(
+      replayPolls(lowerAustria, { 0: [{}], 1: [], 4: [], 7: [], 10: [], 11: [] }),
+    ).toMatchObject([{ status: 'ended', endedAt: getTimeAtMinute(0) }]);
   });
 });
 
@@ -148,6 +148,18 @@ describe('location', () => {
       municipality: 'Kritzendorf',
       lat: null,
     });
+  });
+
+  test.each([
+    ['Höhenberg', '05', '309'],
+    ['Loosdorf', '13', '316'],
+    ['Mistelbach', '05', '309'],
+  ])('the village %s in zone %s is not the municipality elsewhere', (o, b, districtId) => {
+    expect(parseRow({ o, b })).toMatchObject({ municipality: o, districtId, lat: null });
+  });
+
+  test('a municipality with a namesake elsewhere resolves in its own zone', () => {
+    expect(parseRow({ o: 'Loosdorf', b: '12' }).locationPrecision).toBe('municipality');
   });
 
   test("a municipality's district overrides the zone", () => {

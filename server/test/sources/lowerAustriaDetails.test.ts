@@ -90,9 +90,9 @@ describe('fetchDetails', () => {
     return Array.from({ length: rowCount }, (_, index) => ({ n: `${index}`, i: `${index}` }));
   }
 
-  function buildStoredIncident(sourceId, { alarmMinute = -15, detailMinute }) {
+  function buildStoredIncident(sourceId, { alarmMinute = -15, detailMinute, departmentIds = [] }) {
     const detailFetchedAt = detailMinute === null ? null : getTimeAtMinute(detailMinute);
-    return { sourceId, alarmAt: getTimeAtMinute(alarmMinute), detailFetchedAt };
+    return { sourceId, alarmAt: getTimeAtMinute(alarmMinute), detailFetchedAt, departmentIds };
   }
 
   async function runFetchDetails(
@@ -138,6 +138,23 @@ describe('fetchDetails', () => {
       incidents: [{ sourceId: '510', departments: null }],
       warnings: ['Details of incident 510 are unavailable: Response has HTTP status 500'],
     });
+  });
+
+  test('a response without units does not erase the known departments', async () => {
+    const stored = buildStoredIncident('510', { detailMinute: -5, departmentIds: ['no-retz'] });
+    const sendResponse = (response) => response.end(buildDetail([]));
+
+    const { incidents } = await runFetchDetails([{}], { storedIncidents: [stored], sendResponse });
+
+    expect(incidents).toMatchObject([{ departments: null }]);
+  });
+
+  test('without a zone, the location attributes a repeated department name', async () => {
+    const sendResponse = (response) => response.end(buildDetail(['Mistelbach']));
+
+    const { incidents } = await runFetchDetails([{ o: 'Mistelbach', b: '' }], { sendResponse });
+
+    expect(incidents).toMatchObject([{ departments: [{ id: 'no-13-mistelbach' }] }]);
   });
 
   test.each([

@@ -32,7 +32,7 @@ export const incidents = pgTable(
     firstSeenAt: timestamp(INSTANT).notNull(),
     /** The last poll that listed the incident as active. Null while every poll still does. */
     lastListedAt: timestamp(INSTANT),
-    /** The first of the consecutive successful polls that omitted the still active incident. */
+    /** Since when polls have omitted the still active incident, moved forward by any outage. */
     absentSince: timestamp(INSTANT),
     /** The last successful detail request, for sources that publish departments separately. */
     detailFetchedAt: timestamp(INSTANT),

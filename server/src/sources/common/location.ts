@@ -40,19 +40,29 @@ export function createLocation(
   };
 }
 
+interface ResolutionOptions {
+  resolvesVillages?: boolean;
+  /** True if the area has a settlement of that name, whether or not the gazetteer lists it. */
+  existsInArea?: (name: string) => boolean;
+}
+
 /** `areaDistrictIds` are the districts of the source's area code, or empty without one. */
 export function resolveLocation(
   publishedName: string | null,
   stateCode: StateCode,
   areaDistrictIds: string[],
-  { resolvesVillages = false } = {},
+  { resolvesVillages = false, existsInArea }: ResolutionOptions = {},
 ): IncidentLocation {
   const name = classifyLocationName(publishedName);
   const settlement =
     name.municipality && resolveSettlement(name.municipality, stateCode, areaDistrictIds);
   if (settlement && (resolvesVillages || !settlement.isVillage)) {
     const { municipality, districtId } = settlement;
-    return createLocation({ municipality, locationText: null }, districtId, settlement);
+    const isNamesake =
+      !areaDistrictIds.includes(districtId) && existsInArea?.(name.municipality ?? '');
+    if (!isNamesake) {
+      return createLocation({ municipality, locationText: null }, districtId, settlement);
+    }
   }
   const [districtId = null, ...otherDistrictIds] = areaDistrictIds;
   return createLocation(name, otherDistrictIds.length === 0 ? districtId : null, null);

@@ -67,12 +67,21 @@ export async function fetchDetails(
   const signal = AbortSignal.any([context.signal, timeoutSignal]);
   const departmentsBySourceId = new Map<string, Department[]>();
   const warnings = [...feed.warnings];
+  const sourceIdsWithDepartments = new Set(
+    context.storedIncidents
+      .filter(({ departmentIds }) => departmentIds.length > 0)
+      .map(({ sourceId }) => sourceId),
+  );
 
   await pMap(
     selectDueIncidents(feed.incidents, context),
     async (incident) => {
       try {
         const departments = await requestDepartments(incident, context.listUrl, signal);
+        // Units stay listed after their return, so an emptied list is a faulty response.
+        if (departments.length === 0 && sourceIdsWithDepartments.has(incident.sourceId)) {
+          throw new SourceError('Response no longer lists any department');
+        }
         departmentsBySourceId.set(incident.sourceId, departments);
       } catch (error) {
         if (!(error instanceof SourceError)) throw error;

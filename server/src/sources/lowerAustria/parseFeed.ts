@@ -8,8 +8,9 @@ import { parseLocalAlarmTime } from '../common/publishedTime.js';
 import { parseEnvelope, parseRows, type WarningReporter } from '../common/rows.js';
 import { findTypeRule } from '../common/typeRules.js';
 import { SourceError } from '../sourceError.js';
+import { listNamesakeZoneCodes } from './repeatedNames.js';
 import { TYPE_RULES } from './typeRules.js';
-import { parseZone, type Zone } from './zones.js';
+import { findDistrictZone, parseZone, type Zone } from './zones.js';
 
 export interface LowerAustriaIncident extends ReportedIncident {
   /** The argument of the detail request. */
@@ -52,7 +53,10 @@ function locateRow(row: Row): IncidentLocation {
   const districtIds = row.zone?.districtIds ?? [];
   return hasTestLocation(row)
     ? { ...resolveLocation(null, 'NO', districtIds), locationText: row.location }
-    : resolveLocation(row.location, 'NO', districtIds, { resolvesVillages: true });
+    : resolveLocation(row.location, 'NO', districtIds, {
+        resolvesVillages: true,
+        existsInArea: (name) => listNamesakeZoneCodes(name).includes(row.zone?.code ?? ''),
+      });
 }
 
 function convertRow(
@@ -65,6 +69,7 @@ function convertRow(
   const alarmTime = parseLocalAlarmTime(row.localTime, fetchedAt);
   if (alarmTime.kind === 'missing') throw new SourceError('`d` and `t` are no plausible time');
   const rule = findTypeRule(TYPE_RULES, row, reportWarning);
+  const location = locateRow(row);
 
   return {
     sourceId,
@@ -72,13 +77,14 @@ function convertRow(
     typeCode: row.code,
     typeText: row.text ?? row.code,
     ...detectDrill([row.text], rule?.isDrill ?? hasTestLocation(row)),
-    ...locateRow(row),
+    ...location,
     status: 'active',
     alarmTime,
     endedAt: null,
     departments: null,
     detailToken: row.detailToken,
-    zone: row.zone,
+    // Incidents of the state's control center have no zone, which department ids can depend on.
+    zone: row.zone ?? findDistrictZone(location.districtId),
   };
 }
 

@@ -1,3 +1,5 @@
+import { createSlug } from '../../text/names.js';
+
 /**
  * The slugs of names that several departments share, with the zones known to have one. A name in
  * this table gets the zone in its id, so adding or removing one changes stored ids. Namesakes
@@ -77,13 +79,19 @@ export const REPEATED_NAME_ZONES = new Map([
   ['zwentendorf', ['13', '19']],
 ]);
 
-/** The slugs of village departments whose name matches a municipality in another zone. */
-export const MUNICIPALITY_NAMESAKES = new Set([
-  'aggsbach',
-  'buchbach',
-  'harmannsdorf',
-  'hoehenberg',
-  'kirchstetten',
-  'pyhra',
-  'wolfpassing',
+/** The slugs of villages whose name matches a municipality in another zone, with their own zones. */
+export const MUNICIPALITY_NAMESAKES = new Map([
+  ['aggsbach', ['12']],
+  ['buchbach', ['20']],
+  ['harmannsdorf', ['08']],
+  ['hoehenberg', ['05']],
+  ['kirchstetten', ['13']],
+  ['pyhra', ['13']],
+  ['wolfpassing', ['19']],
 ]);
+
+/** The zones in which a settlement with the ambiguous `name` is known. Empty for any other name. */
+export function listNamesakeZoneCodes(name: string): string[] {
+  const slug = createSlug(name);
+  return REPEATED_NAME_ZONES.get(slug) ?? MUNICIPALITY_NAMESAKES.get(slug) ?? [];
+}

@@ -51,3 +51,7 @@ export function parseZone(publishedCode: string | null): Zone | null {
     null
   );
 }
+
+export function findDistrictZone(districtId: string | null): Zone | null {
+  return ZONES.find((zone) => zone.districtIds.some((id) => id === districtId)) ?? null;
+}
