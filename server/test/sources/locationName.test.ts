@@ -9,6 +9,9 @@ test.each([
   'A21 km 12,5',
   'S5',
   'B 17',
+  'Musterdorf S4',
+  'Musterdorf L205 km 3',
+  'A2, km 31',
   'Bezirk Perg',
   'NIEDERÖSTERREICH',
 ])('"%s" is a location text', (name) => {
@@ -33,6 +36,9 @@ test.each([
   'Musterdorf Nr. 4/2',
   '3999 Musterdorf',
   'Musterdorf, Am Anger 5',
+  'Musterdorf, Anger 12',
+  'Musterdorf, Birkenweg',
+  'Musterdorf - Ruster Straße 12',
   'Hauptstr. 1, 3999 Musterdorf',
 ])('only the settlement of "%s" is retained', (name) => {
   expect(classifyLocationName(name).municipality).toBe('Musterdorf');

@@ -6,7 +6,8 @@ const NO_NAME: LocationName = { municipality: null, locationText: null };
 
 const PLACEHOLDER = /^(\P{L}*|none|null|unbekannt)$/iu;
 
-const ROAD_NUMBER = /^[ABLS][ -]?\d+/i;
+const ROAD_NUMBER = /(?<!\p{L})[ABLS][ -]?\d+/iu;
+const KILOMETER = /\bkm ?\d/i;
 
 const STREET_PATTERNS = [
   // "Weinstraße" ends the names of municipalities; the other exceptions are long-distance roads.
@@ -14,7 +15,7 @@ const STREET_PATTERNS = [
   /(gasse|allee|hauptplatz|marktplatz|kirchenplatz)(?!\p{L})/iu,
   // These words also occur in village names, so they denote a street only before a number.
   /(weg|platz|ring|zeile) ?\d/i,
-  /^ ?(am|an der|auf der|im|in der|zum|zur) .*\d/i,
+  /^(am|an der|auf der|im|in der|zum|zur) .*\d/i,
 ];
 
 const NON_SETTLEMENT_PATTERNS = [
@@ -26,19 +27,27 @@ const NON_SETTLEMENT_PATTERNS = [
   /autobahn|(schnell|bundes|landes)str|tunnel|^(flughafen|industrie\S+|IZ|shopping) /i,
 ];
 
+/** A decimal comma, as in "km 12,5", separates nothing. */
+const PART_SEPARATOR = / ?,(?!\d) ?| - /;
+/** After a settlement, these denote an address: "Gols, Anger 12", "Gols, Birkenweg". */
+const LATER_ADDRESS_PART = /\d|(weg|platz)$/i;
 const POSTAL_CODE = /(?<=^|, )(A-)?\d{4} /;
 const HOUSE_NUMBER = /[ ,]*(Nr\.? ?)?\d.*$/i;
 /** Unlike `HOUSE_NUMBER`, it spares the numbers of roads and kilometers: "B 17", "A2 km 31". */
 const FINAL_HOUSE_NUMBER = /(?<=\p{L}{3}) (Nr\.? ?)?\d\S*$/iu;
 
+function isAddressPart(part: string, partIndex: number): boolean {
+  if (STREET_PATTERNS.some((pattern) => pattern.test(part))) return true;
+  if (ROAD_NUMBER.test(part) || KILOMETER.test(part)) return false;
+  return partIndex > 0 && LATER_ADDRESS_PART.test(part);
+}
+
 /** Reduces "7122 Gols, Hauptstraße 5" to "Gols", and "B17 Triester Straße 12" to "B17". */
 function removeAddressParts(publishedName: string): string {
   const text = publishedName.replace(POSTAL_CODE, '');
-  const remainder = text
-    .split(',')
-    .filter((part) => !STREET_PATTERNS.some((pattern) => pattern.test(part)))
-    .join(',')
-    .trim();
+  const parts = text.split(PART_SEPARATOR);
+  if (!parts.some(isAddressPart)) return text;
+  const remainder = parts.filter((part, index) => !isAddressPart(part, index)).join(', ');
   return remainder || (ROAD_NUMBER.exec(text)?.[0] ?? '');
 }
 
