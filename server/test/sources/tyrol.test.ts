@@ -132,6 +132,8 @@ describe('location', () => {
     ['Sankt Johann i.T.', '6380', 'St. Johann in Tirol', '704', 'municipality'],
     ['Imst', '6600', 'Imst', '702', 'municipality'],
     ['Hall', '6060', 'Hall in Tirol', '703', 'municipality'],
+    ['Aschau', '6365', 'Aschau', null, 'none'],
+    ['Aschau i.Z.', '6274', 'Aschau im Zillertal', '709', 'municipality'],
     ['Matrei', '9971', 'Matrei in Osttirol', '707', 'municipality'],
     ['Matrei', null, 'Matrei', null, 'none'],
     ['Pradl', '6020', 'Pradl', null, 'none'],
@@ -149,6 +151,15 @@ describe('location', () => {
       });
     },
   );
+
+  test.each([
+    [null, 'Schwaz'],
+    ['Schwaz', null],
+  ])('rows of one minute with the cities %s and %s have the known one', (...cities) => {
+    const { incidents } = parseRows(cities.map((CITY) => ({ CITY })));
+
+    expect(incidents).toMatchObject([{ municipality: 'Schwaz' }]);
+  });
 
   test('the department does not determine the location', () => {
     expect(parseRow({ CITY: null, NAME_AT_ALARMTIME: 'FF Wörgl Florian' }).locationPrecision).toBe(

@@ -3,9 +3,22 @@ import { deduplicateDepartments } from './departments.js';
 import { groupBy } from './groupBy.js';
 import { getAlarmSortKey } from './publishedTime.js';
 
+function countMissingFields(row: ReportedIncident): number {
+  return Object.values(row).filter((value) => value === null).length;
+}
+
+/** By alarm time, then completeness. The last criterion makes the order of the feed irrelevant. */
+function compareRows(first: ReportedIncident, second: ReportedIncident): number {
+  return (
+    getAlarmSortKey(first.alarmTime) - getAlarmSortKey(second.alarmTime) ||
+    countMissingFields(first) - countMissingFields(second) ||
+    JSON.stringify(first).localeCompare(JSON.stringify(second), 'de')
+  );
+}
+
 function mergeRows<Row extends ReportedIncident>(rows: [Row, ...Row[]]): Row {
   const earliestRow = rows.reduce((earliest, row) =>
-    getAlarmSortKey(row.alarmTime) < getAlarmSortKey(earliest.alarmTime) ? row : earliest,
+    compareRows(row, earliest) < 0 ? row : earliest,
   );
   const lastEndedRow = rows.reduce((last, row) =>
     Number(row.endedAt) > Number(last.endedAt) ? row : last,

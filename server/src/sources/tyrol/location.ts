@@ -1,4 +1,6 @@
 import { getDistrictIds, getDistrictName } from '../../geo/districts.js';
+import { createNameKeys } from '../../geo/nameKeys.js';
+import { findMunicipality } from '../../geo/settlements.js';
 import { foldName } from '../../text/names.js';
 import type { IncidentLocation } from '../adapter.js';
 import { createLocation, resolveLocation } from '../common/location.js';
@@ -21,9 +23,19 @@ function getPostalDistrictIds(postalCode: string): string[] {
   return POSTAL_AREAS.find(({ postalCodes }) => postalCodes.test(postalCode))?.districtIds ?? [];
 }
 
+/** Several districts have too many villages that the gazetteer lacks to resolve a bare "Aschau". */
+function resolveInPostalArea(city: string, districtIds: string[]): IncidentLocation {
+  if (districtIds.length === 1 || createNameKeys(city).qualifier !== '') {
+    return resolveLocation(city, 'T', districtIds);
+  }
+  // "in Tirol" only distinguishes a name from those in other states.
+  const officialName = findMunicipality(`${city} in Tirol`, districtIds)?.municipality;
+  return resolveLocation(officialName ?? city, 'T', []);
+}
+
 export function resolveCity(city: string | null, postalCode: string | null): IncidentLocation {
   const districtId = DISTRICT_IDS.get(foldName(city ?? ''));
   return districtId
     ? createLocation({ municipality: null, locationText: city }, districtId, null)
-    : resolveLocation(city, 'T', getPostalDistrictIds(postalCode ?? ''));
+    : resolveInPostalArea(city ?? '', getPostalDistrictIds(postalCode ?? ''));
 }
