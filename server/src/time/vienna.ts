@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 const VIENNA = { zone: 'Europe/Vienna' };
 
-const LOCAL_DATE = /^(\d{1,2})\.(\d{1,2})\.(\d{4})$/;
+const LOCAL_DATE = /^(\d{1,2})\.(\d{1,2})\.(\d{4})(?: [\d:]+)?$/;
 const LOCAL_DATE_TIME = /^(\d{1,2})\.(\d{1,2})\.(\d{4}) (\d{1,2}):(\d{2})(?::(\d{2}))?$/;
 
 /** The Europe/Vienna date of `instant` as `YYYY-MM-DD`. */
@@ -33,7 +33,7 @@ function parseLocalTime(text: string, pattern: RegExp): DateTime<true> | null {
   return time.isValid ? time : null;
 }
 
-/** Converts `DD.MM.YYYY` to `YYYY-MM-DD`. Returns null if `text` is no valid date. */
+/** Converts `DD.MM.YYYY` to `YYYY-MM-DD`, ignoring a time. Returns null if `text` is no valid date. */
 export function parseViennaDate(text: string): string | null {
   return parseLocalTime(text, LOCAL_DATE)?.toISODate() ?? null;
 }

@@ -85,6 +85,20 @@ describe('identity', () => {
     );
   });
 
+  test('an incident retains its id when a row with its key and another label appears', () => {
+    const recovery = { Typ: 'T03-VU-Bergung' };
+
+    const incidents = replayPolls(styria, { 0: [recovery], 1: [recovery, { Typ: 'T03-Ölspur' }] });
+
+    expect(incidents.find(({ sourceId }) => sourceId.endsWith('#1')).typeText).toBe(recovery.Typ);
+  });
+
+  test('a changed label continues the incident', () => {
+    const polls = { 0: [{ Typ: 'T03-Bergung' }], 1: [{ Typ: 'T03-Ölspur' }] };
+
+    expect(listOccurrences(polls)).toEqual(['1 active']);
+  });
+
   test('repeating any rows with equal keys in reverse order changes no incident', () => {
     const rowList = fc.array(fc.constantFrom(ACTIVE, ENDED), { maxLength: 4 });
 
