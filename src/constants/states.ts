@@ -7,6 +7,8 @@ export interface StateFacts extends Pick<State, 'alertsSupported' | 'sourceName'
   publishesWording: boolean;
   /** The source names one department per incident, however many are deployed. */
   namesOneDepartment?: boolean;
+  /** The source names no location, so `municipality` is that of the department. */
+  usesDepartmentMunicipality?: boolean;
   /** Departments need a request per incident, which can be pending or fail. */
   listsDepartmentsSeparately?: boolean;
   /** A city whose professional brigade does not report to the source. */
@@ -33,6 +35,7 @@ export const STATES: Record<StateCode, StateFacts> = {
     alertsSupported: false,
     publishesWording: true,
     namesOneDepartment: true,
+    usesDepartmentMunicipality: true,
     omittedDistrictId: '601',
     sourceName: 'Landesfeuerwehrverband Steiermark',
     sourceUrl: 'https://einsatzkarte.lfvstmk.at/karte_app_public.html',

@@ -2,8 +2,8 @@ import type { Incident } from '@/services/api';
 
 export interface IncidentDuration {
   durationMs: number;
-  /** The start or the end was observed by polling, not published. */
-  isApproximate: boolean;
+  /** The start or the end was observed by polling, so the incident may have lasted longer. */
+  isLowerBound: boolean;
 }
 
 /**
@@ -19,6 +19,6 @@ export function getIncidentDuration(
   const endMs = endedAt === null ? activeUntilMs : Date.parse(endedAt);
   return {
     durationMs: Math.max(0, endMs - Date.parse(alarmAt)),
-    isApproximate: alarmTimePrecision === 'first_seen' || endTimePrecision === 'last_seen',
+    isLowerBound: alarmTimePrecision === 'first_seen' || endTimePrecision === 'last_seen',
   };
 }

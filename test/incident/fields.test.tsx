@@ -41,6 +41,12 @@ test.each([
   expect(getField(label)).toHaveTextContent(expectedValue);
 });
 
+test("a Styrian municipality is labelled as the department's", async () => {
+  await openIncident({ stateCode: 'ST', districtId: '612', municipality: 'Liezen' });
+
+  expect(getField('Municipality of the department')).toHaveTextContent(/Liezen$/);
+});
+
 test('a motorway direction is shown as published, not as a municipality', async () => {
   await openIncident({ municipality: null, locationText: 'FR Wien' });
 

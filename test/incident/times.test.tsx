@@ -45,7 +45,7 @@ test('an inferred end says so', async () => {
   await openIncident({ ...ENDED, endTimePrecision: 'last_seen' });
 
   expect(getField('Duration')).toHaveTextContent(
-    /about 1 h 15 min.*last reported as active at 12:15/,
+    /at least 1 h 15 min.*last reported as active at 12:15/,
   );
 });
 

@@ -57,7 +57,7 @@ function formatIncidentDuration(
   const duration = getIncidentDuration(incident, activeUntilMs);
   if (!duration) return null;
   const text = formatDuration(t, duration.durationMs);
-  return duration.isApproximate ? t('detail.approximateDuration', { duration: text }) : text;
+  return duration.isLowerBound ? t('detail.minimumDuration', { duration: text }) : text;
 }
 
 interface IncidentTimesProps {
