@@ -5,6 +5,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { useServices } from '@/services/services';
 import { subscribeToDeviceEvents } from './deviceEvents';
 import { subscribeToStoredFavorites } from './favorites';
+import { subscribeToStoredSettings } from './settings';
 import { createAppStore } from './store';
 
 /** Renders its children once device storage has been read. */
@@ -14,6 +15,7 @@ export function StoreProvider({ children }: PropsWithChildren): ReactNode {
   const [persistor] = useState(() => persistStore(store));
   useEffect(() => subscribeToDeviceEvents(store.dispatch), [store]);
   useEffect(() => subscribeToStoredFavorites(store.dispatch), [store]);
+  useEffect(() => subscribeToStoredSettings(store.dispatch), [store]);
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>{children}</PersistGate>

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { stateCodeSchema } from '@/services/api/responseSchemas';
-import { createPersistedReducer } from './persistence';
+import { createPersistedReducer, subscribeToStoredState } from './persistence';
+import type { AppDispatch } from './store';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_SETTINGS = ['system', 'de', 'en'] as const;
@@ -32,7 +33,13 @@ const settingsSlice = createSlice({
 
 export const { updateSettings } = settingsSlice.actions;
 
-export const settingsReducer = createPersistedReducer(settingsSlice.reducer, {
-  key: 'settings',
-  schema: settingsSchema,
-});
+const PERSIST_OPTIONS = { key: 'settings', schema: settingsSchema };
+
+export const settingsReducer = createPersistedReducer(settingsSlice.reducer, PERSIST_OPTIONS);
+
+/** Adopts the choices made in another browser tab, which the next write would otherwise discard. */
+export function subscribeToStoredSettings(dispatch: AppDispatch): () => void {
+  return subscribeToStoredState(PERSIST_OPTIONS, ({ theme, language, isIntroductionDismissed }) =>
+    dispatch(updateSettings({ theme, language, isIntroductionDismissed })),
+  );
+}

@@ -1,6 +1,5 @@
-import { act } from '@testing-library/react-native';
-import { subscribeToExternalWrites } from '@/services/externalWrites';
 import { SAMPLE_DEPARTMENTS } from '../../dev/apiStandIn/sampleData';
+import { reportExternalWrite } from '../support/reportExternalWrite';
 import {
   getFavorites,
   listNames,
@@ -13,9 +12,8 @@ jest.mock('@/services/externalWrites');
 
 test('adding a favorite keeps one that another browser tab has added', async () => {
   const { relaunchApp } = await openDepartment(SAMPLE_DEPARTMENTS.horn);
-  const [, reportWrite] = subscribeToExternalWrites.mock.lastCall;
   await storeFavorites([SAMPLE_DEPARTMENTS.gols]);
-  await act(reportWrite);
+  await reportExternalWrite('einsatzblick:favorites');
 
   await setSwitch('Favorite', true);
   await relaunchApp({ path: '/search' });
