@@ -23,6 +23,17 @@ test.describe('without a share dialog', () => {
     await otherDevice.close();
   });
 
+  test('a browser that refuses to share copies the link', async ({ page }) => {
+    await page.addInitScript(() => {
+      navigator.share = () => Promise.reject(new DOMException('Refused', 'NotAllowedError'));
+    });
+    await page.goto('/state/ST');
+
+    await page.getByRole('button', { name: 'Share' }).click();
+
+    await expect(page.getByText('Link copied')).toBeVisible();
+  });
+
   test('the map copies the link of its state', async ({ page, backend }) => {
     await page.goto('/state/ST');
 
@@ -33,6 +44,19 @@ test.describe('without a share dialog', () => {
       `${backend.url}/state/ST`,
     );
   });
+});
+
+test('the back button retraces every visited tab', async ({ page }) => {
+  await page.goto('/state/OO');
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page).toHaveURL('/state/OO');
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await page.goBack();
+
+  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
 
 test('a state link works in lower case', async ({ page }) => {

@@ -1,15 +1,14 @@
 import type { ShareResult } from './shareLink';
 
 export async function shareLink(text: string, url: string): Promise<ShareResult> {
-  if (!navigator.share) {
-    await navigator.clipboard.writeText(url);
-    return 'copied';
-  }
   try {
     await navigator.share({ text, url });
+    return 'dialogShown';
   } catch (error) {
     const isCanceled = error instanceof DOMException && error.name === 'AbortError';
-    if (!isCanceled) throw error;
+    if (isCanceled) return 'dialogShown';
   }
-  return 'dialogShown';
+  // The browser lacks the share dialog or refuses to open it.
+  await navigator.clipboard.writeText(url);
+  return 'copied';
 }
