@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { screen, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Linking, Share, StyleSheet } from 'react-native';
+import { TAB_BAR_HEIGHT } from '@/theme';
 import { launchApp, pressButton } from '../support/launchApp';
 import { launchOffline } from '../support/launchOffline';
 
@@ -38,6 +39,17 @@ test('the footer does not move with the sheet', async () => {
   await launchApp();
 
   expect(within(screen.UNSAFE_getByType(BottomSheet)).queryByText(FOOTER_TEXT)).toBeNull();
+});
+
+test('a toast stays above a footer that large text has enlarged', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValueOnce(new Error('No share target'));
+  await launchApp();
+  fireEvent(screen.getByText(FOOTER_TEXT), 'layout', { nativeEvent: { layout: { height: 120 } } });
+
+  await pressButton('Share');
+
+  const { bottom } = StyleSheet.flatten(screen.getByTestId('toast').props.style);
+  expect(bottom).toBeGreaterThan(TAB_BAR_HEIGHT + 120);
 });
 
 test('the footer opens About', async () => {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { FooterHeightContext } from '@/components/ui/ToastProvider';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import { EmergencyCallDialog } from './EmergencyCallDialog';
@@ -18,9 +19,13 @@ export function DisclaimerFooter(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const reportHeight = useContext(FooterHeightContext);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   return (
-    <View style={styles.footer}>
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+    >
       <Touchable
         accessibilityHint={t('independence.footerHint')}
         style={[styles.control, styles.disclaimer, { flexBasis: MIN_DISCLAIMER_WIDTH * fontScale }]}

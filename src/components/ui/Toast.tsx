@@ -8,24 +8,24 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and the map's footer. */
-const BOTTOM_OFFSET = TAB_BAR_HEIGHT + TOUCH_TARGET_SIZE + SPACING.md;
-
 export interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
 }
 
-export function Toast({
-  message,
-  action,
-  onDismiss,
-}: ToastContent & { onDismiss: () => void }): ReactNode {
+interface ToastProps extends ToastContent {
+  /** The toast stands above the tab bar and a footer of this height. */
+  footerHeight: number;
+  onDismiss: () => void;
+}
+
+export function Toast({ message, action, footerHeight, onDismiss }: ToastProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + TAB_BAR_HEIGHT + footerHeight + SPACING.md;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View testID="toast" style={[styles.container, { bottom }]}>
       <View role="alert" style={styles.toast}>
         <View style={styles.content}>
           <AppText variant="small" style={styles.message}>

@@ -16,6 +16,9 @@ type ShowToast = (content: ToastContent) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+/** Reports the height of the map's footer, which a toast must not cover. */
+export const FooterHeightContext = createContext<(height: number) => void>(() => undefined);
+
 export function useShowToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (!showToast) throw new Error('useShowToast requires a ToastProvider');
@@ -25,6 +28,7 @@ export function useShowToast(): ShowToast {
 /** Shows one toast at a time above its children. */
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -40,8 +44,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
+      {toast && <Toast {...toast} footerHeight={footerHeight} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
