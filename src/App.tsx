@@ -33,9 +33,7 @@ function AppContent(): ReactNode {
   }, [prefetchConfig]);
 
   return (
-    <ErrorBoundary>
-      <RootNavigator />
-    </ErrorBoundary>
+    <ErrorBoundary>{(startsAtMap) => <RootNavigator startsAtMap={startsAtMap} />}</ErrorBoundary>
   );
 }
 

@@ -10,8 +10,13 @@ import { api } from '@/services/api';
 import { useAppSelector } from '@/store/hooks';
 import { createThemedStyles, SPACING } from '@/theme';
 
+interface ErrorScreenProps {
+  onRetry: () => void;
+  onOpenMap: () => void;
+}
+
 /** Shown by the error boundary, outside the navigator. */
-export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+export function ErrorScreen({ onRetry, onOpenMap }: ErrorScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const lastStateCode = useAppSelector((state) => state.settings.lastStateCode);
@@ -34,6 +39,7 @@ export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
           style={styles.spaced}
           onPress={onRetry}
         />
+        <Button label={t('common.openMap')} onPress={onOpenMap} />
         <AppText variant="small" color="secondaryText" style={[styles.text, styles.spaced]}>
           {t('about.error.emergency')}
         </AppText>

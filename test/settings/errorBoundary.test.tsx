@@ -58,3 +58,13 @@ test('a retry recovers from a saved snapshot that fails to render', async () => 
 
   expect(screen.getByText('Kellerbrand')).toBeOnTheScreen();
 });
+
+test('a linked screen that always fails has a way to the map', async () => {
+  const api = new ApiStandIn();
+  const { id } = api.addIncident({ typeCode: 'FAIL', status: 'ended' });
+  await launchApp({ api, path: `/incident/${id}` });
+
+  await pressButton('Go to the map');
+
+  expect(screen.getByText('Not an official alerting service')).toBeOnTheScreen();
+});

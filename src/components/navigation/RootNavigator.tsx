@@ -18,7 +18,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootNavigator(): ReactNode {
+const MAP_STATE = { routes: [{ name: 'Tabs' }] };
+
+/** Opens the screen of the launch URL, unless `startsAtMap` is set. */
+export function RootNavigator({ startsAtMap }: { startsAtMap: boolean }): ReactNode {
   const { t } = useTranslation();
   const appTheme = useAppTheme();
   const { linkPrefixes } = useServices();
@@ -28,6 +31,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      initialState={startsAtMap ? MAP_STATE : undefined}
       documentTitle={{
         formatter: (options) =>
           options?.title ? t('common.pageTitle', { title: options.title }) : t('common.appName'),
