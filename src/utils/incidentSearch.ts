@@ -3,6 +3,9 @@ import { en } from '@/locales/en';
 import type { Incident } from '@/services/api';
 import { getDistrictName } from './districts';
 
+/** Rows label a district with these, but they distinguish no incident. */
+const IGNORED_WORD = /^(bezirk|district)$/i;
+
 /** Lower case, without accents. An umlaut has two spellings: "o" and "oe". */
 function listSpellings(text: string): string[] {
   const decomposedText = text.toLowerCase().normalize('NFD').replace(/ß/g, 'ss');
@@ -26,7 +29,8 @@ function buildSearchText(incident: Incident): string {
   ];
   return listSpellings(fields.join(' '))
     .join(' ')
-    .replace(/\b(st|sankt)\b/g, 'st sankt');
+    .replace(/\b(st|sankt)\b/g, 'st sankt')
+    .replace(/\b(wr|wiener)\b/g, 'wr wiener');
 }
 
 const searchTextCache = new WeakMap<Incident, string>();
@@ -40,7 +44,10 @@ function getSearchText(incident: Incident): string {
 /** The incidents whose location or type contains every word of `query`. */
 export function searchIncidents(incidents: Incident[], query: string): Incident[] {
   if (query.trim() === '') return incidents;
-  const spellingsByWord = query.split(/[\s.,/()-]+/).map(listSpellings);
+  const spellingsByWord = query
+    .split(/[\s.,/()-]+/)
+    .filter((word) => !IGNORED_WORD.test(word))
+    .map(listSpellings);
   return incidents.filter((incident) => {
     const searchText = getSearchText(incident);
     return spellingsByWord.every((spellings) =>

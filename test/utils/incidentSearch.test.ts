@@ -18,6 +18,8 @@ test.each([
   'Po\u0308lten',
   'St.Pölten',
   'Sankt Pölten',
+  'Bezirk St. Pölten',
+  'St. Pölten district',
   'technical',
   'technisch',
   't1',
@@ -30,6 +32,12 @@ test.each([
 
 test('an umlaut finds a name that is spelled with "oe"', () => {
   expect(searchIncidents([recovery, fire], 'Öhling')).toEqual([fire]);
+});
+
+test('"Wr." finds "Wiener"', () => {
+  const incident = buildIncident({ municipality: 'Wiener Neudorf' });
+
+  expect(searchIncidents([incident, fire], 'Wr. Neudorf')).toEqual([incident]);
 });
 
 test('every word has to match', () => {
