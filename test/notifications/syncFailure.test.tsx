@@ -13,7 +13,7 @@ import {
   subscribeToGols,
 } from './subscribe';
 
-const PUT_FAILURE = /^The server has not confirmed your notification choices/;
+const PUT_FAILURE = /^Your notification choices could not be synced/;
 const DELETE_FAILURE = /^The server has not yet confirmed that notifications are off/;
 
 const RETRY_TRIGGERS = [
