@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DisclaimerFooter } from '@/components/independence/DisclaimerFooter';
@@ -13,7 +12,6 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useListFilter } from '@/hooks/map/useListFilter';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useMapFeed } from '@/hooks/map/useMapFeed';
-import { usePageTitle } from '@/hooks/usePageTitle';
 import { useViewSubscription } from '@/hooks/map/useViewSubscription';
 import type { StateCode } from '@/services/api';
 import { useAppDispatch } from '@/store/hooks';
@@ -27,7 +25,6 @@ export function MapScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Map'>): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
@@ -43,7 +40,6 @@ export function MapScreen({
     [isRefreshing, startRefresh],
   );
 
-  usePageTitle(t(`common.states.${stateCode}`));
   useEffect(() => {
     dispatch(updateSettings({ lastStateCode: stateCode }));
   }, [dispatch, stateCode]);

@@ -57,7 +57,12 @@ export function TabNavigator(): ReactNode {
           : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } }),
       })}
     >
-      <Tabs.Screen name="Map" component={MapScreen} initialParams={{ stateCode: lastStateCode }} />
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        initialParams={{ stateCode: lastStateCode }}
+        options={({ route }) => ({ title: t(`common.states.${route.params.stateCode}`) })}
+      />
       <Tabs.Screen name="History" component={HistoryScreen} />
       <Tabs.Screen name="Departments" component={DepartmentsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
