@@ -1,12 +1,24 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import createEtag from 'etag';
 import type { Request, Response } from 'express';
 
 const MIN_COMPRESSED_BYTES = 1024;
+/** Each chunk of output costs a round trip to the thread pool. */
+const CHUNK_SIZE = 128 * 1024;
+/** At this quality, Brotli is as fast as gzip and its output about a fifth smaller. */
+const BROTLI_PARAMETERS = { [constants.BROTLI_PARAM_QUALITY]: 4 };
 
-const compressWithGzip = promisify(gzip);
+/** In order of preference. */
+const ENCODINGS = ['br', 'gzip'] as const;
+type Encoding = (typeof ENCODINGS)[number];
+
+const COMPRESSORS: Record<Encoding, (bytes: Buffer) => Promise<Buffer>> = {
+  br: (bytes) =>
+    promisify(brotliCompress)(bytes, { chunkSize: CHUNK_SIZE, params: BROTLI_PARAMETERS }),
+  gzip: (bytes) => promisify(gzip)(bytes, { chunkSize: CHUNK_SIZE }),
+};
 
 /** A body that is serialized, hashed and compressed at most once, however often it is sent. */
 export class PreparedBody<Content> {
@@ -14,14 +26,14 @@ export class PreparedBody<Content> {
   declare private readonly content: Content;
   private readonly bytes: Buffer;
   private readonly etag: string;
-  private compressedBytes?: Promise<Buffer>;
+  private readonly compressedBytes: Partial<Record<Encoding, Promise<Buffer>>> = {};
 
   private constructor(
     text: string,
     private readonly contentType: string,
   ) {
     this.bytes = Buffer.from(text);
-    // Weak, because both encodings share it.
+    // Weak, because all encodings share it.
     this.etag = createEtag(this.bytes, { weak: true });
   }
 
@@ -49,9 +61,11 @@ export class PreparedBody<Content> {
       return;
     }
     let bytes = this.bytes;
-    if (bytes.length >= MIN_COMPRESSED_BYTES && request.acceptsEncodings('gzip')) {
-      bytes = await (this.compressedBytes ??= compressWithGzip(bytes));
-      headers['Content-Encoding'] = 'gzip';
+    const acceptedEncodings = request.acceptsEncodings();
+    const encoding = ENCODINGS.find((name) => acceptedEncodings.includes(name));
+    if (encoding && bytes.length >= MIN_COMPRESSED_BYTES) {
+      bytes = await (this.compressedBytes[encoding] ??= COMPRESSORS[encoding](bytes));
+      headers['Content-Encoding'] = encoding;
     }
     headers['Content-Type'] = this.contentType;
     headers['Content-Length'] = bytes.length;

@@ -148,14 +148,16 @@ describe.each(CACHED_PATHS)('caching of %s', (path) => {
   });
 
   test.each([
-    ['gzip, br', 'gzip'],
+    ['gzip, deflate, br', 'br'],
+    ['gzip', 'gzip'],
     ['identity', undefined],
     ['gzip;q=0', undefined],
   ])('Accept-Encoding "%s" gives the encoding %s', async (acceptEncoding, expected) => {
     await ingestNow(ROWS);
 
-    const { headers } = await api.get(path).set('Accept-Encoding', acceptEncoding);
+    const { headers, body } = await api.get(path).set('Accept-Encoding', acceptEncoding);
 
     expect(headers['content-encoding']).toBe(expected);
+    expect(body).toEqual((await api.get(path).set('Accept-Encoding', 'identity')).body);
   });
 });
