@@ -11,6 +11,7 @@ test.each([
   'B 17',
   'Musterdorf S4',
   'Musterdorf L205 km 3',
+  'Musterdorf, L205',
   'A2, km 31',
   'Bezirk Perg',
   'NIEDERÖSTERREICH',
@@ -27,6 +28,7 @@ test.each([
   'Musterweg 3a',
   'Am Musterbach 5',
   'Industriestraße 5',
+  'Musterstraße 5 Top A2',
 ])('the placeholder or address "%s" is discarded', (name) => {
   expect(classifyLocationName(name)).toEqual({ municipality: null, locationText: null });
 });
@@ -38,6 +40,9 @@ test.each([
   'Musterdorf, Am Anger 5',
   'Musterdorf, Anger 12',
   'Musterdorf, Birkenweg',
+  'Musterdorf, Siedlung A 12',
+  'Musterdorf, Hauptstraße 5, Top B2',
+  'Musterdorf,2. Gasse',
   'Musterdorf - Ruster Straße 12',
   'Hauptstr. 1, 3999 Musterdorf',
 ])('only the settlement of "%s" is retained', (name) => {

@@ -7,6 +7,8 @@ const NO_NAME: LocationName = { municipality: null, locationText: null };
 const PLACEHOLDER = /^(\P{L}*|none|null|unbekannt)$/iu;
 
 const ROAD_NUMBER = /(?<!\p{L})[ABLS][ -]?\d+/iu;
+/** Later in an address, the same form is a house or door number: "Siedlung A 12", "Top B2". */
+const LEADING_ROAD_NUMBER = /^[ABLS][ -]?\d+/i;
 const KILOMETER = /\bkm ?\d/i;
 
 const STREET_PATTERNS = [
@@ -28,7 +30,7 @@ const NON_SETTLEMENT_PATTERNS = [
 ];
 
 /** A decimal comma, as in "km 12,5", separates nothing. */
-const PART_SEPARATOR = / ?,(?!\d) ?| - /;
+const PART_SEPARATOR = / ?,(?!\d) ?|(?<!\d),| - /;
 /** After a settlement, these denote an address: "Gols, Anger 12", "Gols, Birkenweg". */
 const LATER_ADDRESS_PART = /\d|(weg|platz)$/i;
 const POSTAL_CODE = /(?<=^|, )(A-)?\d{4} /;
@@ -38,7 +40,7 @@ const FINAL_HOUSE_NUMBER = /(?<=\p{L}{3}) (Nr\.? ?)?\d\S*$/iu;
 
 function isAddressPart(part: string, partIndex: number): boolean {
   if (STREET_PATTERNS.some((pattern) => pattern.test(part))) return true;
-  if (ROAD_NUMBER.test(part) || KILOMETER.test(part)) return false;
+  if (LEADING_ROAD_NUMBER.test(part) || KILOMETER.test(part)) return false;
   return partIndex > 0 && LATER_ADDRESS_PART.test(part);
 }
 
@@ -48,7 +50,7 @@ function removeAddressParts(publishedName: string): string {
   const parts = text.split(PART_SEPARATOR);
   if (!parts.some(isAddressPart)) return text;
   const remainder = parts.filter((part, index) => !isAddressPart(part, index)).join(', ');
-  return remainder || (ROAD_NUMBER.exec(text)?.[0] ?? '');
+  return remainder || (LEADING_ROAD_NUMBER.exec(text)?.[0] ?? '');
 }
 
 /**
