@@ -133,6 +133,7 @@ describe('location', () => {
     ['Imst', '6600', 'Imst', '702', 'municipality'],
     ['Hall', '6060', 'Hall in Tirol', '703', 'municipality'],
     ['Aschau', '6365', 'Aschau', null, 'none'],
+    ['Aschau, Musterstraße 1', '6365', 'Aschau', null, 'none'],
     ['Aschau i.Z.', '6274', 'Aschau im Zillertal', '709', 'municipality'],
     ['Matrei', '9971', 'Matrei in Osttirol', '707', 'municipality'],
     ['Matrei', null, 'Matrei', null, 'none'],

@@ -4,6 +4,7 @@ import { findMunicipality } from '../../geo/settlements.js';
 import { foldName } from '../../text/names.js';
 import type { IncidentLocation } from '../adapter.js';
 import { createLocation, resolveLocation } from '../common/location.js';
+import { classifyLocationName } from '../common/locationName.js';
 
 /** By the folded form of a `CITY` that names only a district. */
 const DISTRICT_IDS = new Map(
@@ -24,12 +25,13 @@ function getPostalDistrictIds(postalCode: string): string[] {
 }
 
 /** Several districts have too many villages that the gazetteer lacks to resolve a bare "Aschau". */
-function resolveInPostalArea(city: string, districtIds: string[]): IncidentLocation {
-  if (districtIds.length === 1 || createNameKeys(city).qualifier !== '') {
+function resolveInPostalArea(city: string | null, districtIds: string[]): IncidentLocation {
+  const { municipality } = classifyLocationName(city);
+  if (!municipality || districtIds.length === 1 || createNameKeys(municipality).qualifier !== '') {
     return resolveLocation(city, 'T', districtIds);
   }
   // "in Tirol" only distinguishes a name from those in other states.
-  const officialName = findMunicipality(`${city} in Tirol`, districtIds)?.municipality;
+  const officialName = findMunicipality(`${municipality} in Tirol`, districtIds)?.municipality;
   return resolveLocation(officialName ?? city, 'T', []);
 }
 
@@ -37,5 +39,5 @@ export function resolveCity(city: string | null, postalCode: string | null): Inc
   const districtId = DISTRICT_IDS.get(foldName(city ?? ''));
   return districtId
     ? createLocation({ municipality: null, locationText: city }, districtId, null)
-    : resolveInPostalArea(city ?? '', getPostalDistrictIds(postalCode ?? ''));
+    : resolveInPostalArea(city, getPostalDistrictIds(postalCode ?? ''));
 }
