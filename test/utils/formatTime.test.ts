@@ -37,6 +37,10 @@ test('January is "Jänner" in German', () => {
   expect(formatDate(translateGerman, '2027-01-12', 'weekday')).toBe('Di., 12. Jänner');
 });
 
+test('a short German date does not break after the period of its day', () => {
+  expect(formatDate(translateGerman, '2027-01-12', 'short')).toBe('12.\u00a0Jän.');
+});
+
 test("today's time carries no date", () => {
   expect(formatTimestamp(translateEnglish, '2027-01-12T17:05:00Z', '2027-01-12')).toBe('18:05');
 });
@@ -60,9 +64,9 @@ test.each([
 });
 
 test.each([
-  [59, '59 min'],
-  [135, '2 h 15 min'],
-  [1500, '1 day 1 h'],
+  [59, '59\u00a0min'],
+  [135, '2\u00a0h 15\u00a0min'],
+  [1500, '1\u00a0day 1\u00a0h'],
 ])('a duration of %i minutes reads "%s"', (minuteCount, expectedText) => {
   expect(formatDuration(translateEnglish, minuteCount * 60_000)).toBe(expectedText);
 });

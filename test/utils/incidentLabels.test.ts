@@ -19,9 +19,9 @@ test.each([
 });
 
 test.each([
-  ['exact', '11. Jän., 00:00'],
-  ['first_seen', 'erstmals gesehen um 00:00 am 11. Jän.'],
-  ['date', '11. Jän.'],
+  ['exact', '11.\u00a0Jän., 00:00'],
+  ['first_seen', 'erstmals gesehen um 00:00 am 11.\u00a0Jän.'],
+  ['date', '11.\u00a0Jän.'],
 ])("yesterday's alarm with precision %s reads %j", (alarmTimePrecision, expectedText) => {
   const incident = buildIncident({ alarmAt: '2027-01-10T23:00:00.000Z', alarmTimePrecision });
 
