@@ -49,6 +49,12 @@ test('an inferred end says so', async () => {
   );
 });
 
+test('a lower bound below one minute is not shown as a duration', async () => {
+  await openIncident({ ...ENDED, endedAt: ENDED.alarmAt, endTimePrecision: 'last_seen' });
+
+  expect(getField('Duration')).toHaveTextContent(/not published by source/);
+});
+
 test('the duration of an active incident keeps counting', async () => {
   await openIncident();
 

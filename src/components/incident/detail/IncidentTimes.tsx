@@ -13,7 +13,7 @@ import {
   formatTimestamp,
 } from '@/utils/formatTime';
 import { getIncidentDuration } from '@/utils/incidentDuration';
-import { toViennaTime } from '@/utils/viennaTime';
+import { MINUTE_MS, toViennaTime } from '@/utils/viennaTime';
 import { TimeTile, type TimeTileContent } from './TimeTile';
 
 function describeAlarmTime(t: TFunction, incident: Incident, nowMs: number): TimeTileContent {
@@ -57,7 +57,9 @@ function formatIncidentDuration(
   const duration = getIncidentDuration(incident, activeUntilMs);
   if (!duration) return null;
   const text = formatDuration(t, duration.durationMs);
-  return duration.isLowerBound ? t('detail.minimumDuration', { duration: text }) : text;
+  if (!duration.isLowerBound) return text;
+  // A lower bound of 0 minutes carries no information.
+  return duration.durationMs < MINUTE_MS ? null : t('detail.minimumDuration', { duration: text });
 }
 
 interface IncidentTimesProps {
