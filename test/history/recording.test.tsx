@@ -84,5 +84,5 @@ test('several gaps share one note', async () => {
 
   await openDay('2027-01-11');
 
-  expect(screen.getByText(/ from 09:00 to 10:00, from 16:00 to 16:20\./)).toBeOnTheScreen();
+  expect(screen.getByText(/ from 09:00 to 10:00 and from 16:00 to 16:20\./)).toBeOnTheScreen();
 });

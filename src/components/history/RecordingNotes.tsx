@@ -32,7 +32,7 @@ export function RecordingNotes({ history, date }: RecordingNotesProps): ReactNod
       )}
       {gapPeriods.length > 0 && (
         <AppText variant="small" color="secondaryText">
-          {t('history.gaps', { periods: gapPeriods.join(', ') })}
+          {t('history.gaps', { periods: gapPeriods.join(` ${t('history.gapConjunction')} `) })}
         </AppText>
       )}
     </>
