@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/brand/BrandMark';
 import { AppText } from '@/components/ui/AppText';
@@ -32,14 +32,10 @@ export function ErrorScreen({ onRetry, onOpenMap }: ErrorScreenProps): ReactNode
         <AppText role="alert" color="secondaryText" style={styles.text}>
           {t('about.error.message')}
         </AppText>
-        <Button
-          variant="filled"
-          icon={RotateCw}
-          label={t('common.retry')}
-          style={styles.spaced}
-          onPress={onRetry}
-        />
-        <Button label={t('common.openMap')} onPress={onOpenMap} />
+        <View style={styles.actions}>
+          <Button variant="filled" icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
+          <Button label={t('common.openMap')} onPress={onOpenMap} />
+        </View>
         <AppText variant="small" color="secondaryText" style={[styles.text, styles.spaced]}>
           {t('about.error.emergency')}
         </AppText>
@@ -61,5 +57,6 @@ const useStyles = createThemedStyles((palette) => ({
     padding: SPACING.xl,
   },
   text: { maxWidth: '100%', textAlign: 'center' },
+  actions: { maxWidth: '100%', gap: SPACING.md, marginTop: SPACING.md },
   spaced: { marginTop: SPACING.md },
 }));
