@@ -40,6 +40,8 @@ test.each([
   'Musterdorf, Am Anger 5',
   'Musterdorf, Anger 12',
   'Musterdorf, Birkenweg',
+  'Anger 12, Musterdorf',
+  'Birkenweg, Musterdorf',
   'Musterdorf, Siedlung A 12',
   'Musterdorf, Hauptstraße 5, Top B2',
   'Musterdorf,2. Gasse',

@@ -31,17 +31,22 @@ const NON_SETTLEMENT_PATTERNS = [
 
 /** A decimal comma, as in "km 12,5", separates nothing. */
 const PART_SEPARATOR = / ?,(?!\d) ?|(?<!\d),| - /;
-/** After a settlement, these denote an address: "Gols, Anger 12", "Gols, Birkenweg". */
-const LATER_ADDRESS_PART = /\d|(weg|platz)$/i;
+/** Beside a settlement, these denote an address: "Gols, Birkenweg", "Anger 12, Gols". */
+const POSSIBLE_ADDRESS = /\d|(weg|platz)$/i;
 const POSTAL_CODE = /(?<=^|, )(A-)?\d{4} /;
 const HOUSE_NUMBER = /[ ,]*(Nr\.? ?)?\d.*$/i;
 /** Unlike `HOUSE_NUMBER`, it spares the numbers of roads and kilometers: "B 17", "A2 km 31". */
 const FINAL_HOUSE_NUMBER = /(?<=\p{L}{3}) (Nr\.? ?)?\d\S*$/iu;
 
-function isAddressPart(part: string, partIndex: number): boolean {
-  if (STREET_PATTERNS.some((pattern) => pattern.test(part))) return true;
+function isStreet(part: string): boolean {
+  return STREET_PATTERNS.some((pattern) => pattern.test(part));
+}
+
+function isAddressPart(part: string, partIndex: number, parts: string[]): boolean {
+  if (isStreet(part)) return true;
   if (LEADING_ROAD_NUMBER.test(part) || KILOMETER.test(part)) return false;
-  return partIndex > 0 && LATER_ADDRESS_PART.test(part);
+  const hasPlainName = parts.some((other) => !isStreet(other) && !POSSIBLE_ADDRESS.test(other));
+  return POSSIBLE_ADDRESS.test(part) && (partIndex > 0 || hasPlainName);
 }
 
 /** Reduces "7122 Gols, Hauptstraße 5" to "Gols", and "B17 Triester Straße 12" to "B17". */
@@ -49,7 +54,7 @@ function removeAddressParts(publishedName: string): string {
   const text = publishedName.replace(POSTAL_CODE, '');
   const parts = text.split(PART_SEPARATOR);
   if (!parts.some(isAddressPart)) return text;
-  const remainder = parts.filter((part, index) => !isAddressPart(part, index)).join(', ');
+  const remainder = parts.filter((part, index) => !isAddressPart(part, index, parts)).join(', ');
   return remainder || (LEADING_ROAD_NUMBER.exec(text)?.[0] ?? '');
 }
 
