@@ -79,6 +79,11 @@ function selectSettlement(candidates: IndexedEntry[]): Settlement | null {
   return { municipality, districtId, lat, lon, isVillage: !isMunicipality && !sharesOfficialName };
 }
 
+/** True for the whole official name of a municipality in any covered state. */
+export function isMunicipalityName(name: string): boolean {
+  return OFFICIAL_NAME_KEYS.has(createFullKey(name));
+}
+
 /** The only municipality in `districtIds` whose whole official name is `name`, in any spelling. */
 export function findMunicipality(name: string, districtIds: string[]): Settlement | null {
   const fullKey = createFullKey(name);

@@ -13,6 +13,8 @@ test.each([
   'Musterdorf L205 km 3',
   'Musterdorf, L205',
   'A2, km 31',
+  'Musterdorf S4, Richtung Wien',
+  'Musterdorf S4 - Eisenstadt',
   'Bezirk Perg',
   'NIEDERÖSTERREICH',
 ])('"%s" is a location text', (name) => {
@@ -40,8 +42,7 @@ test.each([
   'Musterdorf, Am Anger 5',
   'Musterdorf, Anger 12',
   'Musterdorf, Birkenweg',
-  'Anger 12, Musterdorf',
-  'Birkenweg, Musterdorf',
+  'Musterdorf 12, Hinterhof',
   'Musterdorf, Siedlung A 12',
   'Musterdorf, Hauptstraße 5, Top B2',
   'Musterdorf,2. Gasse',
@@ -57,3 +58,10 @@ test.each([
 ])('the location text "%s" loses its address', (name, locationText) => {
   expect(classifyLocationName(name).locationText).toBe(locationText);
 });
+
+test.each(['Anger 12, Gols', 'Birkenweg, Gols'])(
+  '"%s" loses the address before its municipality',
+  (name) => {
+    expect(classifyLocationName(name).municipality).toBe('Gols');
+  },
+);

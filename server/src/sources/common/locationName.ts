@@ -1,3 +1,4 @@
+import { isMunicipalityName } from '../../geo/settlements.js';
 import type { IncidentLocation } from '../adapter.js';
 
 export type LocationName = Pick<IncidentLocation, 'municipality' | 'locationText'>;
@@ -38,15 +39,12 @@ const HOUSE_NUMBER = /[ ,]*(Nr\.? ?)?\d.*$/i;
 /** Unlike `HOUSE_NUMBER`, it spares the numbers of roads and kilometers: "B 17", "A2 km 31". */
 const FINAL_HOUSE_NUMBER = /(?<=\p{L}{3}) (Nr\.? ?)?\d\S*$/iu;
 
-function isStreet(part: string): boolean {
-  return STREET_PATTERNS.some((pattern) => pattern.test(part));
-}
-
 function isAddressPart(part: string, partIndex: number, parts: string[]): boolean {
-  if (isStreet(part)) return true;
+  if (STREET_PATTERNS.some((pattern) => pattern.test(part))) return true;
   if (LEADING_ROAD_NUMBER.test(part) || KILOMETER.test(part)) return false;
-  const hasPlainName = parts.some((other) => !isStreet(other) && !POSSIBLE_ADDRESS.test(other));
-  return POSSIBLE_ADDRESS.test(part) && (partIndex > 0 || hasPlainName);
+  if (!POSSIBLE_ADDRESS.test(part)) return false;
+  // The first part can also be the settlement ("Gols 12, Hinterhof") or a road near one ("Gols B51").
+  return partIndex > 0 || (!ROAD_NUMBER.test(part) && parts.slice(1).some(isMunicipalityName));
 }
 
 /** Reduces "7122 Gols, Hauptstraße 5" to "Gols", and "B17 Triester Straße 12" to "B17". */
